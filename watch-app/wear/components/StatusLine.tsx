@@ -1,0 +1,13 @@
+// One line of text between two bands. It never covers a button.
+
+import type { ReactElement } from 'react';
+import { Label } from './Label';
+
+export function StatusLine({ text }: { text: string | null }): ReactElement | null {
+  if (text === null) return null;
+  return (
+    <Label size="label" role="status" aria-live="polite" adjustsFontSizeToFit>
+      {text}
+    </Label>
+  );
+}

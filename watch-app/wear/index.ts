@@ -1,0 +1,10 @@
+// The production entry point: hands the real services to App.
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { createDeviceServices } from './services/deviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));
