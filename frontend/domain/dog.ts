@@ -50,3 +50,24 @@ export type Dog = z.infer<typeof dogSchema>;
 export function getShortName(dog: Dog): string {
   return dog.callName ?? dog.name;
 }
+
+/** Keeps the runs of an unreadable dog record reachable. Any real record is newer, so it wins a merge. */
+export function createPlaceholderDog(id: string): Dog {
+  return { ...createBlankDog(id, 0), name: 'Unnamed dog' };
+}
+
+export function createBlankDog(id: string, nowMs: number): Dog {
+  return {
+    id,
+    name: '',
+    callName: null,
+    breed: null,
+    dob: null,
+    height: 'Large',
+    grade: 1,
+    archived: false,
+    openingBalance: null,
+    createdAt: nowMs,
+    updatedAt: nowMs,
+  };
+}

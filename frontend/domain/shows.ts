@@ -1,0 +1,55 @@
+// Shows are not stored. They are derived from the show names and dates of runs.
+
+import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
+import { addCalendarDays, type CalendarDate } from './calendarDate';
+import { compareRuns, type Run, type ShowKind } from './run';
+import { normaliseName } from './text';
+
+// Covers a week-long festival, and separates a club's shows on consecutive Saturdays.
+const MAX_SHOW_SPAN_DAYS = 6;
+
+type ShowReference = Pick<Run, 'showName' | 'date'>;
+
+export interface ShowDay {
+  date: CalendarDate;
+  showName: string | null;
+  /** Newest first. */
+  runs: [Run, ...Run[]];
+}
+
+const getShowKey = memoize((showName: string | null): string => normaliseName(showName ?? ''));
+
+/** Confirmed show runs with the same name on nearby days. An unnamed show lasts one day. */
+export function findRunsAtShow(runs: readonly Run[], show: ShowReference): Run[] {
+  const showKey = normaliseName(show.showName ?? '');
+  const spanDays = showKey === '' ? 0 : MAX_SHOW_SPAN_DAYS;
+  const firstDate = addCalendarDays(show.date, -spanDays);
+  const lastDate = addCalendarDays(show.date, spanDays);
+  return runs.filter(
+    (run) =>
+      run.date >= firstDate &&
+      run.date <= lastDate &&
+      run.kind === 'show' &&
+      run.status === 'confirmed' &&
+      getShowKey(run.showName) === showKey,
+  );
+}
+
+/** The kind already given for this show, preferring a run on the same day. */
+export function findShowKind(runs: readonly Run[], show: ShowReference): ShowKind | null {
+  const classifiedRuns = findRunsAtShow(runs, show)
+    .filter((run) => run.showKind !== null)
+    .sort(compareRuns);
+  return (classifiedRuns.find((run) => run.date === show.date) ?? classifiedRuns.at(-1))?.showKind ?? null;
+}
+
+/** Groups runs that are sorted newest first, keeping that order. */
+export function groupShowDays(runs: readonly Run[]): ShowDay[] {
+  const groups = groupBy(runs, (run) => `${run.date} ${getShowKey(run.showName)}`);
+  return (Object.values(groups) as ShowDay['runs'][]).map((dayRuns) => ({
+    date: dayRuns[0].date,
+    showName: dayRuns[0].showName,
+    runs: dayRuns,
+  }));
+}

@@ -1,0 +1,49 @@
+// Time, speed and margin under SCT, for finished runs that have a time.
+
+import meanBy from 'lodash/meanBy';
+import range from 'lodash/range';
+import type { Run } from '../run';
+import { toHundredths } from '../scoring';
+import type { ScoredRun } from './countedRuns';
+
+export const PACE_METRICS = ['time', 'speed', 'margin'] as const;
+export type PaceMetric = (typeof PACE_METRICS)[number];
+
+export interface PacePoint {
+  run: Run;
+  value: number;
+}
+
+/** Null if the run was not finished, or lacks a value that `metric` needs. */
+export function measurePace({ eliminated, timeS, lengthM, sct }: Run, metric: PaceMetric): number | null {
+  if (eliminated || !timeS) return null;
+  if (metric === 'time') return timeS;
+  if (metric === 'speed') return lengthM === null ? null : lengthM / timeS;
+  return sct === null ? null : (toHundredths(sct) - toHundredths(timeS)) / 100;
+}
+
+export function getPacePoints(runs: readonly ScoredRun[], metric: PaceMetric): PacePoint[] {
+  const points: PacePoint[] = [];
+  for (const { run } of runs) {
+    const value = measurePace(run, metric);
+    if (value !== null) points.push({ run, value });
+  }
+  return points;
+}
+
+export function getMeanPace(points: readonly PacePoint[]): number | null {
+  return points.length === 0 ? null : meanBy(points, (point) => point.value);
+}
+
+/** At most `maxCount` real runs: from each equal slice of `points`, the one nearest the slice's mean. */
+export function samplePacePoints(points: readonly PacePoint[], maxCount: number): readonly PacePoint[] {
+  if (points.length <= maxCount) return points;
+  const getBoundary = (index: number): number => Math.floor((index * points.length) / maxCount);
+  return range(maxCount).map((index) => {
+    const slice = points.slice(getBoundary(index), getBoundary(index + 1));
+    const mean = getMeanPace(slice) ?? 0;
+    return slice.reduce((nearest, point) =>
+      Math.abs(point.value - mean) < Math.abs(nearest.value - mean) ? point : nearest,
+    );
+  });
+}

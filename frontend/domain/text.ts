@@ -1,0 +1,34 @@
+// String helpers shared by the forms, the CSV code and the screens.
+
+/** A comparison key that ignores case, spacing and Unicode composition. */
+export function normaliseName(name: string): string {
+  return cleanName(name).toLowerCase();
+}
+
+export function cleanName(name: string): string {
+  return name.normalize().replace(/\s+/g, ' ').trim();
+}
+
+export function toUnicodeEscape(codeUnit: string): string {
+  return `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+}
+
+const integerFormat = new Intl.NumberFormat('en-GB');
+
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function formatOrdinal(value: number): string {
+  const isTeen = Math.floor(value / 10) % 10 === 1;
+  return `${value}${isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][value % 10] ?? 'th')}`;
+}
+
+/** Whole faults have no decimals: "5", "12.50". */
+export function formatFaults(faults: number): string {
+  return Number.isInteger(faults) ? String(faults) : faults.toFixed(2);
+}
