@@ -1,0 +1,112 @@
+// Plans the import of a results export or a handler's own spreadsheet.
+
+import countBy from 'lodash/countBy';
+import memoize from 'lodash/memoize';
+import { createBlankDog, type Dog } from '../../dog';
+import type { Logbook, RecordContext } from '../../logbook';
+import type { Run } from '../../run';
+import { scoreRun } from '../../scoring';
+import { formatCount, normaliseName } from '../../text';
+import type { ProgressCallback } from '../batches';
+import { ImportError, quoteCell, readEachRow, type ImportPlan } from '../importPlan';
+import type { CsvTable } from '../readImportFile';
+import { findMatchProblem, matchColumns } from './columns';
+import { createRowReader, type ImportedRow, type ImportOptions } from './rowReader';
+
+// More than this means a whole show's results, or a column that is wrongly matched to Dog.
+const MAX_NEW_DOG_COUNT = 50;
+
+const getNameKey = memoize(normaliseName);
+
+export function getDefaultImportOptions(table: CsvTable, dogs: readonly Dog[]): ImportOptions {
+  return {
+    columns: matchColumns(table.header, table.rows),
+    fallbackDogName: dogs.length === 1 ? (dogs[0]?.name ?? '') : '',
+    fallbackDate: null,
+    fallbackKind: 'show',
+    fallbackCourseType: null,
+  };
+}
+
+/** Rejects with ImportError if `options` leave something undecided. New dogs have a default height and grade. */
+export async function planSpreadsheetImport(
+  table: CsvTable,
+  options: ImportOptions,
+  log: Logbook,
+  context: RecordContext,
+  onProgress?: ProgressCallback,
+): Promise<ImportPlan> {
+  checkOptions(options);
+  const readRow = createRowReader(table, options, context);
+  const createdDogs: Dog[] = [];
+  const getDogId = memoize((name: string): string => {
+    const knownDog = findDogByName([...log.dogs, ...createdDogs], name);
+    if (knownDog) return knownDog.id;
+    if (createdDogs.length === MAX_NEW_DOG_COUNT)
+      throw new ImportError(`One file can add up to ${MAX_NEW_DOG_COUNT} dogs.`);
+    const dog = { ...createBlankDog(context.createId(), context.nowMs + createdDogs.length), name };
+    createdDogs.push(dog);
+    return dog.id;
+  });
+
+  // Distinct creation times keep each day's runs in file order.
+  let createdAt = context.nowMs - table.rows.length;
+  function readRowWithDog(cells: string[]): ImportedRow {
+    const row = readRow(cells);
+    createdAt += 1;
+    return { ...row, run: { ...row.run, dogId: getDogId(row.dogName), createdAt } };
+  }
+
+  const { items, refusedRows } = await readEachRow(table.rows, readRowWithDog, onProgress);
+  const newRows = rejectDuplicates(items, log.runs);
+  const totalOnlyCount = newRows.filter((row) => row.hasTotalOnly).length;
+  const totalOnlyNotice = `The file lists no refusals for ${formatCount(totalOnlyCount, 'faulted run')}. Their fives count as course faults.`;
+  return {
+    newDogs: createdDogs,
+    newRuns: newRows.map((row) => row.run),
+    updatedDogs: [],
+    updatedRuns: [],
+    duplicateCount: items.length - newRows.length,
+    refusedRows,
+    notices: totalOnlyCount > 0 ? [totalOnlyNotice] : [],
+  };
+}
+
+function checkOptions({ columns, fallbackDate, fallbackDogName }: ImportOptions): void {
+  const matchProblem = findMatchProblem(columns);
+  if (matchProblem) throw new ImportError(matchProblem);
+  if (!columns.includes('date') && !fallbackDate)
+    throw new ImportError('The file has no date column. Choose the date of its runs.');
+  if (!columns.includes('dog') && !fallbackDogName.trim())
+    throw new ImportError('The file has no dog column. Say whose runs these are.');
+}
+
+function findDogByName(dogs: readonly Dog[], name: string): Dog | undefined {
+  const isMatch = (candidate: string | null): boolean => getNameKey(candidate ?? '') === getNameKey(name);
+  const nameMatches = dogs.filter((dog) => isMatch(dog.name));
+  const matches = nameMatches.length > 0 ? nameMatches : dogs.filter((dog) => isMatch(dog.callName));
+  if (matches.length > 1)
+    throw new ImportError(`Two of your dogs are called ${quoteCell(name)}. Rename one first.`);
+  return matches[0];
+}
+
+/** Each logged run cancels one matching row, so two identical eliminations in a file are both imported once. */
+function rejectDuplicates(rows: ImportedRow[], loggedRuns: readonly Run[]): ImportedRow[] {
+  const unmatchedCounts = countBy(
+    loggedRuns.filter((run) => run.status === 'confirmed'),
+    getFingerprint,
+  );
+  return rows.filter(({ run }) => {
+    const fingerprint = getFingerprint(run);
+    const unmatchedCount = unmatchedCounts[fingerprint] ?? 0;
+    if (unmatchedCount > 0) unmatchedCounts[fingerprint] = unmatchedCount - 1;
+    return unmatchedCount === 0;
+  });
+}
+
+/** Only the fields in the results export, so that importing an export of this log adds nothing. */
+function getFingerprint(run: Run): string {
+  const { dogId, date, kind, courseType, sct, timeS, courseFaults, refusals, placing, className } = run;
+  const figures = [sct, timeS, courseFaults, refusals, placing, scoreRun(run).result];
+  return [dogId, date, kind, courseType, ...figures, getNameKey(className ?? '')].join('|');
+}
