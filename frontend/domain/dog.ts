@@ -51,6 +51,11 @@ export function getShortName(dog: Dog): string {
   return dog.callName ?? dog.name;
 }
 
+export function findShortName(dogs: readonly Dog[], dogId: string): string {
+  const dog = dogs.find((candidate) => candidate.id === dogId);
+  return dog ? getShortName(dog) : '';
+}
+
 /** Keeps the runs of an unreadable dog record reachable. Any real record is newer, so it wins a merge. */
 export function createPlaceholderDog(id: string): Dog {
   return { ...createBlankDog(id, 0), name: 'Unnamed dog' };

@@ -1,6 +1,9 @@
 // The stored run record. Time faults, total faults and the result are derived by scoreRun.
 
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 import { z } from 'zod';
+import type { CalendarDate } from './calendarDate';
 import {
   calendarDateSchema,
   gradeSchema,
@@ -85,4 +88,13 @@ export function compareRuns(left: Run, right: Run): number {
   if (left.createdAt !== right.createdAt) return left.createdAt - right.createdAt;
   if (left.id === right.id) return 0;
   return left.id < right.id ? -1 : 1;
+}
+
+/** The runs from `firstDate` to `lastDate` inclusive, by binary search. `runs` must be in compareRuns order. */
+export function sliceByDate(runs: readonly Run[], firstDate: CalendarDate, lastDate: CalendarDate): Run[] {
+  const getDate = (run: Pick<Run, 'date'>): CalendarDate => run.date;
+  return runs.slice(
+    sortedIndexBy(runs, { date: firstDate }, getDate),
+    sortedLastIndexBy(runs, { date: lastDate }, getDate),
+  );
 }

@@ -3,13 +3,13 @@
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import { addCalendarDays, type CalendarDate } from './calendarDate';
-import { compareRuns, type Run, type ShowKind } from './run';
+import { compareRuns, sliceByDate, type Run, type ShowKind } from './run';
 import { normaliseName } from './text';
 
 // Covers a week-long festival, and separates a club's shows on consecutive Saturdays.
 const MAX_SHOW_SPAN_DAYS = 6;
 
-type ShowReference = Pick<Run, 'showName' | 'date'>;
+export type ShowReference = Pick<Run, 'showName' | 'date'>;
 
 export interface ShowDay {
   date: CalendarDate;
@@ -20,28 +20,22 @@ export interface ShowDay {
 
 const getShowKey = memoize((showName: string | null): string => normaliseName(showName ?? ''));
 
-/** Confirmed show runs with the same name on nearby days. An unnamed show lasts one day. */
-export function findRunsAtShow(runs: readonly Run[], show: ShowReference): Run[] {
+/** Show runs with the same name on nearby days. An unnamed show lasts one day.  */
+export function findRunsAtShow(runsByDog: readonly (readonly Run[])[], show: ShowReference): Run[] {
   const showKey = normaliseName(show.showName ?? '');
   const spanDays = showKey === '' ? 0 : MAX_SHOW_SPAN_DAYS;
   const firstDate = addCalendarDays(show.date, -spanDays);
   const lastDate = addCalendarDays(show.date, spanDays);
-  return runs.filter(
-    (run) =>
-      run.date >= firstDate &&
-      run.date <= lastDate &&
-      run.kind === 'show' &&
-      run.status === 'confirmed' &&
-      getShowKey(run.showName) === showKey,
-  );
+  return runsByDog
+    .flatMap((runs) => sliceByDate(runs, firstDate, lastDate))
+    .filter((run) => run.kind === 'show' && getShowKey(run.showName) === showKey)
+    .sort(compareRuns);
 }
 
-/** The kind already given for this show, preferring a run on the same day. */
-export function findShowKind(runs: readonly Run[], show: ShowReference): ShowKind | null {
-  const classifiedRuns = findRunsAtShow(runs, show)
-    .filter((run) => run.showKind !== null)
-    .sort(compareRuns);
-  return (classifiedRuns.find((run) => run.date === show.date) ?? classifiedRuns.at(-1))?.showKind ?? null;
+/** The kind already given for a show, preferring a run on `date`. */
+export function findShowKind(showRuns: readonly Run[], date: CalendarDate): ShowKind | null {
+  const classifiedRuns = showRuns.filter((run) => run.showKind !== null);
+  return (classifiedRuns.find((run) => run.date === date) ?? classifiedRuns.at(-1))?.showKind ?? null;
 }
 
 /** Groups runs that are sorted newest first, keeping that order. */

@@ -23,6 +23,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function spellCount(count: number): string {
+  return ['no', 'one', 'two', 'three', 'four', 'five'][count] ?? formatInteger(count);
+}
+
 export function formatOrdinal(value: number): string {
   const isTeen = Math.floor(value / 10) % 10 === 1;
   return `${value}${isTeen ? 'th' : (['th', 'st', 'nd', 'rd'][value % 10] ?? 'th')}`;

@@ -4,14 +4,12 @@ import type { Billing } from '../services/billing';
 import { unlockVerified } from './settingsSlice';
 import type { AppStore } from './store';
 
-/** Returns a function that disconnects. */
-export function connectBilling(store: AppStore, billing: Billing): () => void {
+export function connectBilling(store: AppStore, billing: Billing): void {
   function recordUnlock(): void {
     store.dispatch(unlockVerified(Date.now()));
   }
-  const unsubscribe = billing.onUnlock(recordUnlock);
+  billing.onUnlock(recordUnlock);
   void billing.isUnlocked().then((isUnlocked) => {
     if (isUnlocked) recordUnlock();
   });
-  return unsubscribe;
 }

@@ -3,12 +3,11 @@
 import { dogSchema, type Dog } from '../domain/dog';
 import { findExceededLimit, type FreeLimit } from '../domain/freeTier';
 import { getNextUpdatedAt, type Logbook } from '../domain/logbook';
-import { estimateGrade } from '../domain/progress/estimateGrade';
 import { runSchema, type Run, type ShowKind } from '../domain/run';
-import { findRunsAtShow } from '../domain/shows';
 import { recordsSaved } from './logSlice';
 import { getUsage, upsertRecords } from './logState';
-import { selectDog, selectDogRuns, selectIsUnlocked, selectLogbook } from './selectors';
+import { selectIsUnlocked } from './selectors';
+import { selectEstimatedGrade, selectRunsAtShow, selectShowDefaults } from './showSelectors';
 import type { AppThunk, RootState } from './store';
 
 /** Returns the limit that refused the change, or null if it was saved. */
@@ -31,24 +30,23 @@ export function saveDog(dog: Dog): SaveThunk {
   return saveRecords({ dogs: [dogSchema.parse(markUpdated(dog))], runs: [] });
 }
 
-/** The run's show kind also goes to that day's other runs at the show, and to any there with no kind. */
+/** A show run with no show kind or grade gets the defaults that the form displayed. */
 export function saveRun(run: Run): SaveThunk {
   return (dispatch, getState) => {
-    const { showKind } = run;
-    const siblingRuns = showKind
-      ? findRunsAtShow(selectLogbook(getState()).runs, run)
-          .filter((other) => other.id !== run.id && other.showKind !== showKind)
-          .filter((other) => other.showKind === null || other.date === run.date)
-          .map((other) => applyShowKind(getState(), other, showKind))
-      : [];
-    return dispatch(saveRecords({ dogs: [], runs: [runSchema.parse(markUpdated(run)), ...siblingRuns] }));
+    const state = getState();
+    const completedRun = runSchema.parse(
+      markUpdated(run.kind === 'show' ? applyShowDefaults(state, run) : run),
+    );
+    return dispatch(
+      saveRecords({ dogs: [], runs: [completedRun, ...propagateShowKind(state, completedRun)] }),
+    );
   };
 }
 
 /** Sets `showKind` on each run at `run`'s show that has none. `grade` fills in for `run`'s dog only. */
-export function classifyShow(run: Run, showKind: ShowKind, grade: number): AppThunk {
+export function classifyShow(run: Run, showKind: ShowKind, grade: number | null): AppThunk {
   return (dispatch, getState) => {
-    const runs = findRunsAtShow(selectLogbook(getState()).runs, run)
+    const runs = selectRunsAtShow(getState(), run)
       .filter((other) => other.showKind === null)
       .map((other) => (other.dogId === run.dogId ? { ...other, grade: other.grade ?? grade } : other))
       .map((other) => applyShowKind(getState(), other, showKind));
@@ -56,10 +54,23 @@ export function classifyShow(run: Run, showKind: ShowKind, grade: number): AppTh
   };
 }
 
+function applyShowDefaults(state: RootState, run: Run): Run {
+  const defaults = selectShowDefaults(state, run);
+  return { ...run, showKind: run.showKind ?? defaults.showKind, grade: run.grade ?? defaults.grade };
+}
+
+/** Gives `run`'s show kind to that day's other runs at the show, and to any run there that has none. */
+function propagateShowKind(state: RootState, run: Run): Run[] {
+  const { showKind } = run;
+  if (!showKind) return [];
+  return selectRunsAtShow(state, run)
+    .filter((other) => other.id !== run.id && other.showKind !== showKind)
+    .filter((other) => other.showKind === null || other.date === run.date)
+    .map((other) => applyShowKind(state, other, showKind));
+}
+
 function applyShowKind(state: RootState, run: Run, showKind: ShowKind): Run {
-  const dog = selectDog(state, run.dogId);
-  const grade = run.grade ?? (dog ? estimateGrade(dog, selectDogRuns(state, dog.id), run) : null);
-  return markUpdated({ ...run, showKind, grade });
+  return markUpdated({ ...run, showKind, grade: run.grade ?? selectEstimatedGrade(state, run) });
 }
 
 function markUpdated<Item extends Dog | Run>(record: Item): Item {

@@ -1,7 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
 import { getShortName, type Dog } from '../domain/dog';
 import type { Logbook } from '../domain/logbook';
+import { computeProgress } from '../domain/progress/progress';
 import type { Run } from '../domain/run';
 import type { WatchDog } from '../domain/watchMessage';
 import { DRAFTS_GROUP, getUsage, listRuns, type LogState } from './logState';
@@ -26,6 +28,8 @@ export function selectDog(state: RootState, dogId: string | null | undefined): D
 
 export const selectActiveDogs = createSelector([selectDogs], (dogs) => dogs.filter((dog) => !dog.archived));
 
+export const selectDogsActiveFirst = createSelector([selectDogs], (dogs) => sortBy(dogs, 'archived'));
+
 export const selectWatchDogs = createSelector([selectActiveDogs], (dogs): WatchDog[] =>
   dogs.map((dog) => ({ id: dog.id, name: getShortName(dog) })),
 );
@@ -39,6 +43,11 @@ export function selectDefaultDog(state: RootState): Dog | undefined {
 export function selectDogRuns(state: RootState, dogId: string | null | undefined): readonly Run[] {
   return state.log.runGroups[dogId ?? ''] ?? NO_RUNS;
 }
+
+export const selectProgress = createSelector(
+  [selectDog, selectDogRuns],
+  (dog, runs) => dog && computeProgress(dog, runs),
+);
 
 export function selectDrafts(state: RootState): readonly Run[] {
   return state.log.runGroups[DRAFTS_GROUP] ?? NO_RUNS;

@@ -12,21 +12,16 @@ import type { AppStore, AppThunk, RootState } from './store';
 // Longer than any valid message, and short enough to fit in a page once escaped.
 const MAX_MALFORMED_MESSAGE_LENGTH = 3900;
 
-/** Returns a function that disconnects. */
-export function connectWatch(store: AppStore, watchLink: WatchLink): () => void {
+export function connectWatch(store: AppStore, watchLink: WatchLink): void {
   let sentDogs = selectWatchDogs(store.getState());
   watchLink.sendDogs(sentDogs);
-  const unsubscribeFromStore = store.subscribe(() => {
+  store.subscribe(() => {
     const dogs = selectWatchDogs(store.getState());
     if (dogs === sentDogs) return;
     sentDogs = dogs;
     watchLink.sendDogs(dogs);
   });
-  const unsubscribeFromWatch = watchLink.onMessage((json) => store.dispatch(receiveWatchMessage(json)));
-  return () => {
-    unsubscribeFromStore();
-    unsubscribeFromWatch();
-  };
+  watchLink.onMessage((json) => store.dispatch(receiveWatchMessage(json)));
 }
 
 /** Resolves once the message is on disk. A duplicate waits too, as its first copy may be unwritten. */

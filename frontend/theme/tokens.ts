@@ -58,3 +58,4 @@ export const touchTargets = { standard: 48, timer: 72 } as const;
 
 /** Caps system text scaling for figures and bars, whose width or height cannot grow. */
 export const COMPACT_FONT_SCALE = 1.3;
+export const MAX_FONT_SCALE = 2;

@@ -31,6 +31,12 @@ export interface ImportPlan {
 /** Input that cannot be imported. The message is shown to the handler. */
 export class ImportError extends Error {}
 
+export function describeImportError(error: unknown): string {
+  return error instanceof ImportError
+    ? error.message
+    : 'This file could not be opened. Try choosing it again.';
+}
+
 export function quoteCell(cell: string): string {
   return `“${truncate(cell, { length: 40 })}”`;
 }

@@ -20,6 +20,7 @@ import {
   type FaultCause,
   type FaultEvent,
   type Run,
+  type RunKind,
 } from '../run';
 import { roundRunTime, roundToHundredths } from '../scoring';
 import type { MarkType } from '../stopwatch';
@@ -65,11 +66,17 @@ export function canBePlaced({ kind, eliminated, nfc }: Pick<Run, 'kind' | 'elimi
   return kind === 'show' && !eliminated && !nfc;
 }
 
+/** Show runs have show and class names, and so does a training run that was imported with one. */
+export function hasNameFields(kind: RunKind, run: Run): boolean {
+  return kind === 'show' || (run.kind === 'training' && (run.showName ?? run.className) !== null);
+}
+
 /** Blanks the fields that the form hides. Apply it before validation, so that they cannot block a save. */
-export function clearHiddenFields(values: RunFormValues): RunFormValues {
+export function clearHiddenFields(values: RunFormValues, run: Run): RunFormValues {
   return {
     ...values,
-    ...(values.kind === 'training' && { showName: '', showKind: null, className: '', grade: null }),
+    ...(!hasNameFields(values.kind, run) && { showName: '', className: '' }),
+    ...(values.kind === 'training' && { showKind: null, grade: null }),
     placing: canBePlaced(values) ? values.placing : '',
     eliminationReason: values.eliminated ? values.eliminationReason : null,
   };

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { spacing, touchTargets } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+import { Fill, Row } from './Layout';
+import { Text } from './Text';
+
+/** The header of a pushed screen. */
+export function ScreenHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Bar>
+      <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
+      <Fill>
+        <Text variant="heading" role="heading" align="center" numberOfLines={1} isCompact>
+          {title}
+        </Text>
+      </Fill>
+      <ActionSlot>{action}</ActionSlot>
+    </Bar>
+  );
+}
+
+const Bar = styled(Row)`
+  padding: ${spacing.xs}px;
+`;
+
+const ActionSlot = styled.View`
+  width: ${touchTargets.standard}px;
+`;
