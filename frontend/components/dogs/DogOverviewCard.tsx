@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { getToday } from '../../domain/calendarDate';
+import type { Dog } from '../../domain/dog';
+import type { Progress } from '../../domain/progress/progress';
+import { describeGradeProgress } from '../../domain/progress/progressText';
+import type { Run } from '../../domain/run';
+import { ActionRow } from '../ui/ActionRow';
+import { Button } from '../ui/Button';
+import { Card, Column, Fill, Row } from '../ui/Layout';
+import { DogSummary } from './DogSummary';
+
+interface DogOverviewCardProps {
+  dog: Dog;
+  progress: Progress;
+  runs: readonly Run[];
+  runsLabel: string;
+}
+
+/** The top of Dog Detail. */
+export function DogOverviewCard({ dog, progress, runs, runsLabel }: DogOverviewCardProps): ReactNode {
+  const navigation = useNavigation();
+  const params = { dogId: dog.id };
+  return (
+    <Card>
+      <DogSummary dog={dog} runs={runs} runsLabel={runsLabel} />
+      <Column>
+        <ActionRow
+          icon="ribbon-outline"
+          title={describeGradeProgress(dog, progress.grade, getToday())}
+          onPress={() => navigation.navigate('Progress', params)}
+        />
+        <Row>
+          <Fill>
+            <Button
+              label="Stats"
+              icon="stats-chart-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('Home', { screen: 'Stats', params }, { pop: true })}
+            />
+          </Fill>
+          <Fill>
+            <Button
+              label="Timer"
+              icon="stopwatch-outline"
+              variant="secondary"
+              onPress={() => navigation.navigate('Timer', params)}
+            />
+          </Fill>
+        </Row>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { formatCalendarDate } from '../../domain/calendarDate';
+import type { Dog } from '../../domain/dog';
+import { findExclusion } from '../../domain/progress/eligibility';
+import type { ShowDay } from '../../domain/shows';
+import { spacing } from '../../theme/tokens';
+import { ShowKindPrompt } from '../progress/ShowKindPrompt';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { describeShowDay } from './runText';
+
+export function ShowDayHeader({ dog, day }: { dog: Dog; day: ShowDay }): ReactNode {
+  const date = formatCalendarDate(day.date, 'EEE d MMM yyyy');
+  const unclassifiedRun = day.runs.find((run) => findExclusion(run, dog) === 'unknownShowKind');
+  return (
+    <Section>
+      <View>
+        <Text variant="label">{date}</Text>
+        <Text variant="heading" role="heading" numberOfLines={2}>
+          {day.showName ?? 'Show day'}
+        </Text>
+        <Text variant="detail">{describeShowDay(day.runs)}</Text>
+      </View>
+      {unclassifiedRun && <ShowKindPrompt run={unclassifiedRun} />}
+    </Section>
+  );
+}
+
+const Section = styled(Column)`
+  padding: ${spacing.md}px 0 ${spacing.sm}px;
+`;

@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { colors, spacing } from '../../theme/tokens';
+import { Card, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { TimerButton } from './TimerButton';
+
+/** Not a sheet, because it must not cover Stop or the mark buttons. Once declined, it stays hidden. */
+export function EliminationPrompt({ onConfirm }: { onConfirm: () => void }): ReactNode {
+  const [isDeclined, setIsDeclined] = useState(false);
+  if (isDeclined) return null;
+  return (
+    <Panel role="alert" aria-live="assertive">
+      <Text variant="strong" color="eliminated" align="center" isCompact>
+        Three refusals. Eliminated?
+      </Text>
+      <Row $align="stretch">
+        <TimerButton label="No" color="secondaryText" isOutlined onPress={() => setIsDeclined(true)} />
+        <TimerButton label="Yes" color="eliminated" onPress={onConfirm} />
+      </Row>
+    </Panel>
+  );
+}
+
+const Panel = styled(Card)`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  gap: ${spacing.xs}px;
+  padding: ${spacing.sm}px;
+  background-color: ${colors.eliminatedTint};
+`;
