@@ -3,7 +3,7 @@ process.env.TZ = 'Europe/London';
 
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_PACKAGES = ['immer', 'react-redux', '@reduxjs', 'd3-array', 'internmap'];
+const ESM_PACKAGES = ['immer', 'react-redux', '@reduxjs', 'd3-array', 'd3-random', 'internmap'];
 
 module.exports = {
   preset: 'jest-expo',

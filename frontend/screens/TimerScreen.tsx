@@ -10,7 +10,7 @@ import { DIAL_SIZE, TimerDial } from '../components/timer/TimerDial';
 import { Row } from '../components/ui/Layout';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
-import { DOUBLE_TAP_WINDOW_MS } from '../constants/gestures';
+import { isDoubleTap } from '../components/ui/doubleTap';
 import { useServices } from '../contexts/ServicesContext';
 import { getShortName } from '../domain/dog';
 import { FAULTS_PER_PENALTY } from '../domain/limits';
@@ -55,10 +55,8 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
   }
 
   function stopRun({ startedAtMs, marks }: Stopwatch): void {
-    const nowMs = Date.now();
-    const isDoubleTapOnStart = marks.length === 0 && Math.abs(nowMs - startedAtMs) < DOUBLE_TAP_WINDOW_MS;
-    if (isDoubleTapOnStart) return;
-    dispatch(timerStopped(nowMs));
+    if (marks.length === 0 && isDoubleTap(startedAtMs)) return;
+    dispatch(timerStopped(Date.now()));
     device.playHaptic('stop');
     guard.leaveWithoutPrompt(() => navigation.replace('RunForm', { mode: 'timed' }));
   }

@@ -25,11 +25,11 @@ import { UnsavedChangesSheet } from '../form/UnsavedChangesSheet';
 import { describeResult } from '../runs/runText';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/ConfirmButton';
+import { isDoubleTap } from '../ui/doubleTap';
 import { Fill, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { LiveScore } from './LiveScore';
 import { RunFields } from './RunFields';
-import { DOUBLE_TAP_WINDOW_MS } from '../../constants/gestures';
 
 const resolveRunForm = zodResolver(runFormSchema);
 
@@ -59,7 +59,7 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
 
   function submitRun(onSaved: (savedRun: Run) => void): void {
     // The second tap of a double tap on "Save and add another" lands on the new, empty form.
-    if (previousRun && !isDirty && Date.now() - run.createdAt < DOUBLE_TAP_WINDOW_MS) return;
+    if (previousRun && !isDirty && isDoubleTap(run.createdAt)) return;
     void form.handleSubmit((fields) => {
       const confirmedRun = applyRunForm(run, fields, createId);
       trySave(saveRun(confirmedRun), {
