@@ -2,8 +2,8 @@
 
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { WatchFace } from './components/WatchFace';
+import { getStatusText } from './domain/displayText';
 import { selectScreen } from './domain/screen';
-import { getStatusText } from './domain/statusText';
 import { DoneScreen } from './screens/DoneScreen';
 import { PickDogScreen } from './screens/PickDogScreen';
 import { ReadyScreen } from './screens/ReadyScreen';

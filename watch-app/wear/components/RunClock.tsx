@@ -1,8 +1,7 @@
 // The run's time. While the last action can be undone, it is also the Undo button.
 
 import type { ReactElement } from 'react';
-import { MAX_TIME_S } from '../../../frontend/domain/limits';
-import { getElapsedSeconds } from '../../../frontend/domain/stopwatch';
+import { formatElapsedTime } from '../domain/displayText';
 import { getUndoTarget, isStopped, type TimedRun } from '../domain/session';
 import { useNowMs } from '../hooks/useNowMs';
 import { Label } from './Label';
@@ -26,11 +25,4 @@ export function RunClock({ run, onUndo }: RunClockProps): ReactElement {
       </Label>
     </TopReadout>
   );
-}
-
-function formatElapsedTime(run: TimedRun, nowMs: number): string {
-  const seconds = getElapsedSeconds(run.stopwatch, nowMs);
-  // A run that was left timing has no room for decimals.
-  if (seconds > MAX_TIME_S) return seconds.toFixed(0);
-  return seconds.toFixed(isStopped(run) ? 2 : 1);
 }

@@ -1,8 +1,8 @@
-// The text that depends on state. StatusText.swift produces the same strings.
+// The text that depends on state. DisplayText.swift produces the same strings.
 
-import { FAULTS_PER_PENALTY } from '../../../frontend/domain/limits';
+import { FAULTS_PER_PENALTY, MAX_TIME_S } from '../../../frontend/domain/limits';
 import { scoreRun } from '../../../frontend/domain/scoring';
-import { countMarks, isEliminated } from '../../../frontend/domain/stopwatch';
+import { countMarks, getElapsedSeconds, isEliminated } from '../../../frontend/domain/stopwatch';
 import { isStopped, shouldPromptElimination, type TimedRun } from './session';
 
 /** The most urgent thing to tell the handler, or null if there is nothing. */
@@ -17,6 +17,13 @@ export function getStatusText(
   if (hasWriteFailed) return 'Not saved. Free up space';
   if (run) return isStopped(run) || isEliminated(run.stopwatch) ? describeResult(run) : null;
   return outboxCount > 0 ? `${formatCount(outboxCount, 'run')} waiting to send` : null;
+}
+
+export function formatElapsedTime(run: TimedRun, nowMs: number): string {
+  const seconds = getElapsedSeconds(run.stopwatch, nowMs);
+  // A run that was left timing has no room for decimals.
+  if (seconds > MAX_TIME_S) return String(Math.floor(seconds));
+  return isStopped(run) ? seconds.toFixed(2) : (Math.floor(seconds * 10) / 10).toFixed(1);
 }
 
 function describeResult({ stopwatch }: TimedRun): string {
