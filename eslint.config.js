@@ -21,6 +21,14 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/namespace': 'off',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          pathGroups: [{ pattern: '@ringbook/**', group: 'external' }],
+          'newlines-between': 'never',
+        },
+      ],
       'no-empty': 'error',
     },
   },

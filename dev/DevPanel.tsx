@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { generateLog } from './sampleData/generateLog';
+import { SAMPLE_SEASON } from './sampleData/profiles';
 import { toStorageEntries } from './sampleData/toStorageEntries';
 import { getSwitch, setSwitch, SWITCHES, type SwitchName } from './standIns/switches';
-import { SAMPLE_SEASON } from './sampleData/profiles';
 
 export function DevPanel(): ReactNode {
   return (

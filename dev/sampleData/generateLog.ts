@@ -3,11 +3,11 @@
 import { createBlankDog } from '@ringbook/phone/domain/dog';
 import type { Logbook } from '@ringbook/phone/domain/logbook';
 import type { Run } from '@ringbook/phone/domain/run';
-import { DOG_PROFILES, SHOWS } from './profiles';
-import { generateRun } from './generateRun';
-import { createRandom } from './random';
 import { previousSaturday } from 'date-fns/previousSaturday';
 import { subWeeks } from 'date-fns/subWeeks';
+import { generateRun } from './generateRun';
+import { DOG_PROFILES, SHOWS } from './profiles';
+import { createRandom } from './random';
 
 const MIN_RUNS_PER_DOG_PER_DAY = 3;
 const MAX_WEEK_COUNT = 520;

@@ -13,7 +13,7 @@ const Tabs = createBottomTabNavigator<HomeTabParams>();
 const TAB_ICONS: TabIcons = {
   Dogs: ['paw', 'paw-outline'],
   Stats: ['stats-chart', 'stats-chart-outline'],
-  Compare: ['git-compare', 'git-compare-outline'],
+  Compare: ['podium', 'podium-outline'],
   Settings: ['settings', 'settings-outline'],
 };
 

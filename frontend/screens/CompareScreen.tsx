@@ -40,7 +40,7 @@ export function CompareScreen(): ReactNode {
         <ScrollBody>
           {TITLE}
           <EmptyState
-            icon="git-compare"
+            icon="podium"
             title="See your dogs side by side"
             message={
               isUnlocked ? 'Comparing needs at least two dogs.' : 'Compare comes with the one-time unlock.'
@@ -96,7 +96,7 @@ function Comparison({ dogs }: { dogs: readonly Dog[] }): ReactNode {
       <View>{hasTable && <ComparisonHeader columns={columns} />}</View>
       {hasTable && <ComparisonTable columns={columns} />}
       {!hasEnoughDogs && (
-        <EmptyState icon="git-compare" title="Choose two to four dogs" message="Tap their names above." />
+        <EmptyState icon="podium" title="Choose two to four dogs" message="Tap their names above." />
       )}
       {hasEnoughDogs && !hasTable && (
         <EmptyState

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { AddDogButton } from '../components/dogs/AddDogButton';
 import { DogCard } from '../components/dogs/DogCard';
+import { UnsavedTimerCard } from '../components/timer/UnsavedTimerCard';
 import { Button } from '../components/ui/Button';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Icon } from '../components/ui/Icon';
@@ -42,6 +43,7 @@ export function DogsScreen({ navigation }: TabScreenProps<'Dogs'>): ReactNode {
           )}
           <IconButton icon="add" label="New dog" isTinted onPress={() => navigation.navigate('DogForm')} />
         </Header>
+        <UnsavedTimerCard />
         {dogs.length === 0 && (
           <EmptyState
             icon="paw"

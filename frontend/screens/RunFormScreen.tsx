@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { RunForm } from '../components/runForm/RunForm';
 import { MissingRecord } from '../components/app/MissingRecord';
+import { RunForm } from '../components/runForm/RunForm';
 import { Screen } from '../components/ui/Screen';
-import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { useServices } from '../contexts/ServicesContext';
 import {
   applyDayDefaults,
@@ -59,7 +58,6 @@ export function RunFormScreen({ navigation, route }: StackScreenProps<'RunForm'>
 
   return (
     <Screen>
-      <ScreenHeader title={getTitle(run, mode)} />
       <RunForm
         key={run.id}
         run={run}
@@ -70,11 +68,6 @@ export function RunFormScreen({ navigation, route }: StackScreenProps<'RunForm'>
       />
     </Screen>
   );
-}
-
-function getTitle(run: Run, mode: RunFormParams['mode']): string {
-  if (mode !== 'stored') return 'New run';
-  return run.status === 'draft' ? 'Confirm draft' : 'Edit run';
 }
 
 function getInitialRun(state: RootState, params: RunFormParams, context: RecordContext): Run | undefined {

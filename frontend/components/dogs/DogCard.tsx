@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { Dog } from '../../domain/dog';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectDogRuns } from '../../store/selectors';
+import { TouchableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { TouchableCard } from '../ui/Touchable';
 import { DogSummary } from './DogSummary';
 
 export function DogCard({ dog }: { dog: Dog }): ReactNode {

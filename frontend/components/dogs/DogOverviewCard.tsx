@@ -7,7 +7,8 @@ import { describeGradeProgress } from '../../domain/progress/progressText';
 import type { Run } from '../../domain/run';
 import { ActionRow } from '../ui/ActionRow';
 import { Button } from '../ui/Button';
-import { Card, Column, Fill, Row } from '../ui/Layout';
+import { Card } from '../ui/Card';
+import { Column, Fill, Row } from '../ui/Layout';
 import { DogSummary } from './DogSummary';
 
 interface DogOverviewCardProps {

@@ -1,10 +1,10 @@
 import { useMemo, type ReactNode } from 'react';
 import { getShortName, type Dog } from '../../domain/dog';
+import type { Run } from '../../domain/run';
 import { getClearRate } from '../../domain/statistics/clearRates';
 import { getCountedRuns } from '../../domain/statistics/countedRuns';
 import { formatPercentage, formatRateCount } from '../../domain/statistics/figureText';
 import { formatInteger } from '../../domain/text';
-import type { Run } from '../../domain/run';
 import { Badge } from '../ui/Badge';
 import { FigureStrip } from '../ui/FigureStrip';
 import { Fill, Row } from '../ui/Layout';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Tally } from '../../domain/progress/scheme';
 import { formatRateCount } from '../../domain/statistics/figureText';
+import { formatInteger } from '../../domain/text';
 import { ProgressBar } from '../ui/ProgressBar';
 
 interface TallyBarsProps {
@@ -16,7 +17,13 @@ export function TallyBars({ label, tally, target }: TallyBarsProps): ReactNode {
       key={part}
       label={part === 'total' ? label : `Agility ${label.toLowerCase()}`}
       fraction={tally[part] / target[part]}
-      valueText={formatRateCount({ count: tally[part], total: target[part] })}
+      valueText={describeCount(tally[part], target[part])}
     />
   ));
+}
+
+function describeCount(count: number, total: number): string {
+  return count > total
+    ? `${formatInteger(count)} (${formatInteger(total)} needed)`
+    : formatRateCount({ count, total });
 }

@@ -13,8 +13,9 @@ import { ELIMINATION_REASONS, type Run } from '../../domain/run';
 import { ChoiceField } from '../form/ChoiceField';
 import { StepperField } from '../form/StepperField';
 import { SwitchField } from '../form/SwitchField';
+import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Card, Column } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { CauseFields } from './CauseFields';
 import { MarkStrip } from './MarkStrip';
 
@@ -61,9 +62,8 @@ export function FaultFields({ run }: { run: Run }): ReactNode {
           onCountChange={promptOnThirdRefusal}
         />
         <SwitchField name="eliminated" label="Eliminated" />
-        {kind === 'show' && <SwitchField name="nfc" label="Not for competition" />}
       </Column>
-      {/* Causes come last, so that adding one never moves the steppers under the thumb. */}
+      {/* Causes come after both steppers, so that adding one never moves a button under the thumb. */}
       <CauseFields run={run} type="fault" count={markCounts.fault} />
       <CauseFields run={run} type="refusal" count={markCounts.refusal} />
       {eliminated && (
@@ -76,6 +76,7 @@ export function FaultFields({ run }: { run: Run }): ReactNode {
           isOptional
         />
       )}
+      {kind === 'show' && <SwitchField name="nfc" label="Not for competition" />}
       {isPromptOpen && (
         <ConfirmSheet
           title="Three refusals"

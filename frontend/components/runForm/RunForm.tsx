@@ -30,6 +30,7 @@ import { Fill, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { LiveScore } from './LiveScore';
 import { RunFields } from './RunFields';
+import { RunFormHeader } from './RunFormHeader';
 
 const resolveRunForm = zodResolver(runFormSchema);
 
@@ -105,6 +106,7 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
 
   return (
     <FormProvider {...form}>
+      <RunFormHeader title={getTitle(run, mode)} />
       <LiveScore />
       <FormBody footer={footer} scrollRef={scrollRef}>
         {previousRun && <Notice kind="success" message={`Saved: ${describeResult(previousRun)}`} />}
@@ -135,4 +137,9 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
       )}
     </FormProvider>
   );
+}
+
+function getTitle(run: Run, mode: RunFormParams['mode']): string {
+  if (mode !== 'stored') return 'New run';
+  return run.status === 'draft' ? 'Confirm draft' : 'Edit run';
 }

@@ -10,10 +10,10 @@ import { formatFaults, formatOrdinal } from '../../domain/text';
 import { spacing } from '../../theme/tokens';
 import { tones } from '../../theme/tones';
 import { Badge } from '../ui/Badge';
+import { TouchableCard } from '../ui/Card';
 import { Fill, Row } from '../ui/Layout';
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
-import { TouchableCard } from '../ui/Touchable';
 import { describeResult } from './runText';
 
 interface RunRowProps {

@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { LOST_CLEAR_CAUSE_LABELS } from '../../constants/labels';
 import type { CauseCost } from '../../domain/statistics/faults';
 import { formatCount } from '../../domain/text';
+import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { TitledCard } from '../ui/TitledCard';
 
 const TITLE = 'What cost the clears';
+const COLLAPSED_CAUSE_COUNT = 4;
 
 export function CausesCard({ causes }: { causes: CauseCost[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleCauses = isExpanded ? causes : causes.slice(0, COLLAPSED_CAUSE_COUNT);
   const [worst] = causes;
   if (!worst)
     return <TitledCard title={TITLE} footnote="Tap a cause when you log a fault, and see what to train." />;
@@ -19,7 +23,7 @@ export function CausesCard({ causes }: { causes: CauseCost[] }): ReactNode {
       footnote="Each of these runs was clear but for that one thing."
     >
       <Column>
-        {causes.map(({ cause, lostClearCount }) => (
+        {visibleCauses.map(({ cause, lostClearCount }) => (
           <ProgressBar
             key={cause}
             label={LOST_CLEAR_CAUSE_LABELS[cause]}
@@ -28,6 +32,13 @@ export function CausesCard({ causes }: { causes: CauseCost[] }): ReactNode {
             color={lostClearCount === worst.lostClearCount ? 'coral' : 'accent'}
           />
         ))}
+        {visibleCauses.length < causes.length && (
+          <Button
+            label={`Show all ${causes.length} causes`}
+            variant="quiet"
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Column>
     </TitledCard>
   );

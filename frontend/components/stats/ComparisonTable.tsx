@@ -4,8 +4,9 @@ import { NO_FIGURE } from '../../domain/statistics/figureText';
 import { markLeaders } from '../../domain/statistics/leaders';
 import type { Summary } from '../../domain/statistics/summary';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Card, Column, Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { COMPARISON_ROWS, type ComparisonRow } from './comparisonRows';
 

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { colors, spacing } from '../../theme/tokens';
-import { Card, Row } from '../ui/Layout';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { TimerButton } from './TimerButton';
 

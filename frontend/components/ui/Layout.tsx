@@ -1,7 +1,7 @@
 // The boxes that screens are laid out with.
 
-import styled, { css } from 'styled-components/native';
-import { colors, elevations, radii, spacing } from '../../theme/tokens';
+import styled from 'styled-components/native';
+import { colors, spacing } from '../../theme/tokens';
 
 interface GapProps {
   $gap?: keyof typeof spacing;
@@ -23,17 +23,6 @@ export const WrappingRow = styled(Row)`
 
 export const Fill = styled.View`
   flex: 1;
-`;
-
-export const cardStyle = css`
-  gap: ${spacing.md}px;
-  padding: ${spacing.md}px;
-  border-radius: ${radii.card}px;
-  background-color: ${colors.card};
-`;
-
-export const Card = styled.View.attrs({ style: elevations.low })`
-  ${cardStyle}
 `;
 
 export const Divider = styled.View`

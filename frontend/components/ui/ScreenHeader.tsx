@@ -6,8 +6,14 @@ import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
 import { Text } from './Text';
 
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}
+
 /** The header of a pushed screen. */
-export function ScreenHeader({ title, action }: { title: string; action?: ReactNode }): ReactNode {
+export function ScreenHeader({ title, subtitle, action }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
   return (
     <Bar>
@@ -16,6 +22,11 @@ export function ScreenHeader({ title, action }: { title: string; action?: ReactN
         <Text variant="heading" role="heading" align="center" numberOfLines={1} isCompact>
           {title}
         </Text>
+        {subtitle !== undefined && (
+          <Text variant="detail" align="center" numberOfLines={1} isCompact>
+            {subtitle}
+          </Text>
+        )}
       </Fill>
       <ActionSlot>{action}</ActionSlot>
     </Bar>

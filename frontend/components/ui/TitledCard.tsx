@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Card, Column } from './Layout';
+import { Card } from './Card';
+import { Column } from './Layout';
 import { Text } from './Text';
 
 interface TitledCardProps extends PropsWithChildren {

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import styled from 'styled-components/native';
-import { elevations } from '../../theme/tokens';
-import { cardStyle } from './Layout';
 
 const PRESSED_STYLE = { opacity: 0.65 };
 const DISABLED_STYLE = { opacity: 0.45 };
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,7 +19,3 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     />
   );
 }
-
-export const TouchableCard = styled(Touchable).attrs({ style: elevations.low })`
-  ${cardStyle}
-`;

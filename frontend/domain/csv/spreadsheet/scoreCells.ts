@@ -82,9 +82,9 @@ export function readStatedScore(rowFields: RowFields): StatedScore {
   };
 }
 
-/** True if two fault figures differ by no more than their rounding to two decimals. */
+/** True if two fault figures differ by no more than their rounding to two decimals. Zero is exact. */
 export function isSameFigure(left: number, right: number): boolean {
-  return Math.abs(left - right) < 0.0105;
+  return left === 0 || right === 0 ? left === right : Math.abs(left - right) < 0.0105;
 }
 
 function readOutcomeFlags(fields: RowFields): Set<Outcome> {

@@ -1,7 +1,7 @@
 // Reads cells that hold one of a fixed set of words.
 
-import type { CourseType, RunKind } from '../../run';
 import { inferCourseType } from '../../classNames';
+import type { CourseType, RunKind } from '../../run';
 import { ImportError, quoteCell } from '../importPlan';
 
 export function findRunKind(cell: string): RunKind | null {
