@@ -11,7 +11,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
   setupFiles: ['<rootDir>/test/support/configureFastCheck.ts'],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
   ),

@@ -1,5 +1,8 @@
 // Walks through every screen and sheet, calling `visit` on each.
 
+import { generateLog } from '../../dev/sampleData/generateLog';
+import { SAMPLE_SEASON } from '../../dev/sampleData/profiles';
+import { buildRun } from './builders';
 import type { Phone } from './phone';
 
 type Visit = (topic: string) => Promise<void>;
@@ -10,6 +13,18 @@ const SPREADSHEET = [
   '14/09/2025,Bramble,Thornwick Premier,Lge Jumping C1-3,38,35.100,"5, R",,B Jones',
   '31/09/2025,Bramble,Thornwick Premier,Lge Jumping G1-3,38,,E,,B Jones',
 ].join('\n');
+
+export function createTourLog() {
+  const { dogs, runs } = generateLog(SAMPLE_SEASON.runCount, SAMPLE_SEASON.seed);
+  const draft = buildRun(dogs[0], {
+    status: 'draft',
+    source: 'watch',
+    timeS: 36.24,
+    courseFaults: 5,
+    createdAt: Date.now(),
+  });
+  return { dogs, runs: [...runs, draft], isUnlocked: true };
+}
 
 /** Expects a fresh, locked install. */
 export async function tourEmptyApp(phone: Phone, visit: Visit) {
@@ -35,10 +50,10 @@ export async function tourEmptyApp(phone: Phone, visit: Visit) {
   await visit('progress_empty');
 }
 
-/** Expects an unlocked log with at least three dogs, their runs and a draft. */
-export async function tourFullApp(phone: Phone, dogName: string, visit: Visit) {
+/** Expects the log from createTourLog. */
+export async function tourFullApp(phone: Phone, visit: Visit) {
   await visit('dogs');
-  await phone.openDog(dogName);
+  await phone.openDog();
   await tourDog(phone, visit);
   await phone.tap('Back');
   await tourTimer(phone, visit);
