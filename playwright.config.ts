@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './test/support/chromium';
 
+// Tests and the browser must agree on which day it is.
+process.env.TZ = PHONE_CONTEXT_OPTIONS.timezoneId;
+
 const port = Number(process.env.E2E_PORT ?? 8093);
 
 export default defineConfig({
