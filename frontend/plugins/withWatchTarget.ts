@@ -41,7 +41,7 @@ function addSharedSources(project: XcodeProject, { props }: PBXNativeTarget): vo
   props.fileSystemSynchronizedGroups = [...(props.fileSystemSynchronizedGroups ?? []), group];
 }
 
-/** Xcode reports a dependency cycle if an embed phase follows expo-dev-launcher's Info.plist script. */
+/** Xcode can report a dependency cycle if an embed phase follows a script phase that reads Info.plist. */
 function moveEmbedPhaseAfterResources(phoneTarget: PBXNativeTarget, watchTarget: PBXNativeTarget): void {
   const embedPhase = phoneTarget.getCopyBuildPhaseForTarget(watchTarget);
   const phases = phoneTarget.props.buildPhases.filter((phase) => phase !== embedPhase);

@@ -22,7 +22,8 @@ const withWatchManifest: ConfigPlugin = (config) =>
       'false',
     );
     // Prebuild finds the phone's hoisted expo-dev-client and registers its URL scheme here too.
-    AndroidConfig.Scheme.removeScheme(`exp+${modConfig.slug}`, modConfig.modResults);
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
+    activity['intent-filter'] = activity['intent-filter']?.filter((filter) => filter.data === undefined);
     return modConfig;
   });
 
