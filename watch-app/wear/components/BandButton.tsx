@@ -37,7 +37,11 @@ export function BandButton({
         {title}
       </Label>
       {detail !== undefined && (
-        <Label size={detailSize} color={fill ? colors.textOnFill : colors.secondaryText}>
+        <Label
+          size={detailSize}
+          color={fill ? colors.textOnFill : colors.secondaryText}
+          style={styles.detail}
+        >
           {detail}
         </Label>
       )}
@@ -46,9 +50,10 @@ export function BandButton({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, borderRadius: 8, padding: 7 },
+  button: { flex: 1, borderRadius: 8, paddingHorizontal: 7, paddingVertical: 5 },
   middle: { alignItems: 'center', justifyContent: 'center', paddingVertical: 0 },
   bottom: { alignItems: 'center', paddingTop: 12 },
   bottomLeft: { alignItems: 'flex-end' },
   bottomRight: { alignItems: 'flex-start' },
+  detail: { fontWeight: '400' },
 });

@@ -6,7 +6,10 @@ import { BandButton, type BandButtonProps } from './BandButton';
 
 const HOLD_DURATION_MS = 500;
 
-interface HoldButtonProps extends Pick<BandButtonProps, 'title' | 'fill' | 'placement' | 'disabled'> {
+interface HoldButtonProps extends Pick<
+  BandButtonProps,
+  'title' | 'titleSize' | 'fill' | 'placement' | 'disabled'
+> {
   onHold(pressedAtMs: number): void;
 }
 
@@ -22,7 +25,6 @@ export function HoldButton({ onHold, ...buttonProps }: HoldButtonProps): ReactEl
 
   return (
     <BandButton
-      titleSize="caption"
       detail={buttonProps.disabled ? undefined : 'Hold'}
       aria-label={buttonProps.title}
       onPressIn={() => setPressedAtMs(Date.now())}

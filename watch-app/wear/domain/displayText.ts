@@ -3,6 +3,7 @@
 import { FAULTS_PER_PENALTY, MAX_TIME_S } from '../../../frontend/domain/limits';
 import { scoreRun } from '../../../frontend/domain/scoring';
 import { countMarks, getElapsedSeconds, isEliminated } from '../../../frontend/domain/stopwatch';
+import { formatCount } from '../../../frontend/domain/text';
 import { isStopped, shouldPromptElimination, type TimedRun } from './session';
 
 /** The most urgent thing to tell the handler, or null if there is nothing. */
@@ -39,8 +40,4 @@ function describeResult({ stopwatch }: TimedRun): string {
   return refusals === 0
     ? `${totalFaults} faults`
     : `${totalFaults} faults (${formatCount(refusals, 'refusal')})`;
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

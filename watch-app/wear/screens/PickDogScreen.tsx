@@ -14,7 +14,7 @@ interface PickDogScreenProps extends ScreenProps {
 export function PickDogScreen({ dogs, statusText, dispatch }: PickDogScreenProps): ReactElement {
   const isEmpty = dogs.length === 0;
   return (
-    <ScrollView contentContainerStyle={styles.content} persistentScrollbar>
+    <ScrollView contentContainerStyle={[styles.content, !isEmpty && styles.list]} persistentScrollbar>
       <Label size="label" role="heading" color={colors.accent}>
         {isEmpty ? 'Ringbook' : 'Pick dog'}
       </Label>
@@ -38,8 +38,9 @@ export function PickDogScreen({ dogs, statusText, dispatch }: PickDogScreenProps
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: 4 },
   // The padding lets the first and last rows scroll clear of the curved edge.
-  content: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingTop: '12%', paddingBottom: '24%' },
+  list: { paddingTop: '12%', paddingBottom: '24%' },
   inset: { marginHorizontal: '10%' },
   pill: { height: MIN_TOUCH_TARGET, borderRadius: MIN_TOUCH_TARGET / 2, overflow: 'hidden' },
 });

@@ -46,6 +46,7 @@ export function RunningScreen({ run, keepScreenOn, statusText, dispatch }: Runni
       <Band position="bottom">
         <HoldButton
           title="Eliminate"
+          titleSize="caption"
           placement="bottomLeft"
           fill={shouldPromptElimination(run) ? colors.text : undefined}
           disabled={isEliminated(run.stopwatch)}
@@ -53,6 +54,7 @@ export function RunningScreen({ run, keepScreenOn, statusText, dispatch }: Runni
         />
         <HoldButton
           title="Stop"
+          titleSize="title"
           placement="bottomRight"
           fill={colors.danger}
           onHold={(pressedAtMs) => dispatch({ type: 'stop', pressedAtMs })}
