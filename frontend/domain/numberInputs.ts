@@ -13,7 +13,7 @@ import {
 } from './limits';
 import { roundToHundredths } from './scoring';
 
-const DECIMAL_PATTERN = /^\+?(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^\+?(\d+[.,]?\d*|[.,]\d+)(E[+-]\d\d)?$/i;
 const SECONDS_UNIT_PATTERN = /\s*(s|secs?|seconds?)\.?$/i;
 const METRES_UNIT_PATTERN = /\s*(m|metres?|meters?)$/i;
 const MINUTES_PATTERN = /^(?:0?0:)?(\d{1,2}):([0-5]\d(?:[.,]\d+)?)$/;

@@ -35,8 +35,8 @@ export function ColumnsCard({ table, columns, onChange }: ColumnsCardProps): Rea
   const [editedColumn, setEditedColumn] = useState<ColumnPreview | null>(null);
 
   function matchColumn(columnIndex: number, option: MatchOption): void {
-    // A field has one column, so choosing it here releases any other.
-    const matches = columns.map((field) => (field === option ? null : field));
+    // Only notes can come from several columns, so any other field is released from its old one.
+    const matches = columns.map((field) => (field === option && field !== 'notes' ? null : field));
     matches[columnIndex] = option === LEFT_OUT ? null : option;
     onChange(matches);
     setEditedColumn(null);

@@ -43,10 +43,9 @@ export async function readImportFile(file: TextFile, onProgress?: ProgressCallba
     onProgress,
   );
 
-  const backupTitle = parseBackupTitle(rows[0]?.cells ?? []);
-  const headerRow = backupTitle
-    ? rows[1]
-    : maxBy(rows.slice(0, HEADER_SEARCH_ROW_COUNT), (row) => scoreHeader(row.cells));
+  const leadingRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+  const backupTitle = leadingRows.map((row) => parseBackupTitle(row.cells)).find(Boolean) ?? null;
+  const headerRow = maxBy(leadingRows, (row) => scoreHeader(row.cells));
   if (!headerRow) throw new ImportError('This file is empty.');
   const dataRows = rows.slice(rows.indexOf(headerRow) + 1);
   if (dataRows.length === 0) throw new ImportError('This file has no rows under its headings.');

@@ -31,7 +31,8 @@ export function encodeCell(value: unknown, type: CellType): string {
 }
 
 /** Does not validate: a malformed cell gives a value that the record's schema rejects. */
-export function decodeCell(cell: string, type: CellType, readDate: (cell: string) => string): unknown {
+export function decodeCell(rawCell: string, type: CellType, readDate: (cell: string) => string): unknown {
+  const cell = type === 'text' || type === 'optionalText' ? rawCell : rawCell.trim();
   if (cell === '' && type !== 'text') return null;
   switch (type) {
     case 'text':

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { createPlaceholderDog, dogSchema, type Dog } from '../../dog';
 import type { Logbook } from '../../logbook';
 import { runSchema, type Run } from '../../run';
-import { formatCount, formatInteger } from '../../text';
+import { formatCount, formatInteger, normaliseName } from '../../text';
 import type { ProgressCallback } from '../batches';
 import { createDateReader } from '../dateCells';
 import { ImportError, quoteCell, readEachRow, type ImportPlan } from '../importPlan';
@@ -65,8 +65,10 @@ export async function planRestore(
 }
 
 function createRecordReader({ header, rows }: CsvTable): (cells: string[]) => Dog | Run {
-  const columnIndexes = new Map(header.map((column, index) => [column.trim(), index]));
-  const missingColumn = [RECORD_TYPE_COLUMN, ...FIELD_COLUMNS].find((column) => !columnIndexes.has(column));
+  const headings = header.map(normaliseName);
+  const columns = [RECORD_TYPE_COLUMN, ...FIELD_COLUMNS];
+  const columnIndexes = new Map(columns.map((column) => [column, headings.indexOf(normaliseName(column))]));
+  const missingColumn = columns.find((column) => columnIndexes.get(column) === -1);
   if (missingColumn) throw new ImportError(`This backup has lost its ${quoteCell(missingColumn)} column.`);
 
   const getCell = (cells: string[], column: string): string => cells[columnIndexes.get(column) ?? -1] ?? '';
@@ -88,7 +90,7 @@ function createRecordReader({ header, rows }: CsvTable): (cells: string[]) => Do
   }
 
   return (cells) => {
-    const recordType = getCell(cells, RECORD_TYPE_COLUMN);
+    const recordType = getCell(cells, RECORD_TYPE_COLUMN).trim();
     if (recordType === 'dog') return readRecord(cells, DOG_FIELDS, dogSchema);
     if (recordType === 'run') return readRecord(cells, RUN_FIELDS, runSchema);
     throw new ImportError(`${quoteCell(recordType)} is neither a dog nor a run.`);

@@ -57,6 +57,13 @@ export type RowFields = Partial<Record<ImportField, string>>;
 export const IMPORT_FIELD_NAMES = Object.keys(IMPORT_FIELDS) as ImportField[];
 
 const SCORE_FIELDS: ImportField[] = ['faults', 'marks', 'courseFaults', 'totalFaults', 'result', 'clear'];
+/** Vaguer headings, which are used only when no other column has their field. */
+const FIELDS_BY_SECONDARY_HEADING = new Map<string, ImportField>([
+  ['name', 'dog'],
+  ['venue', 'showName'],
+  ['club', 'showName'],
+  ['day', 'date'],
+]);
 const KIND_SAMPLE_ROW_COUNT = 200;
 const FIELDS_BY_HEADING = new Map(
   IMPORT_FIELD_NAMES.flatMap((field) => IMPORT_FIELDS[field].headings.map((heading) => [heading, field])),
@@ -67,17 +74,24 @@ export function isKnownHeader(heading: string): boolean {
 }
 
 export function matchColumns(header: readonly string[], rows: readonly CsvRow[]): ColumnMatches {
-  return header.map((heading, columnIndex) => {
+  const columns = header.map((heading, columnIndex) => {
     const field = findField(heading);
     // A "Type" column holds either Agility/Jumping or Show/Training.
     const isShow = (row: CsvRow): boolean => findRunKind(row.cells[columnIndex] ?? '') === 'show';
     return field === 'courseType' && rows.slice(0, KIND_SAMPLE_ROW_COUNT).some(isShow) ? 'kind' : field;
   });
+  header.forEach((heading, columnIndex) => {
+    const field = FIELDS_BY_SECONDARY_HEADING.get(normaliseHeading(heading));
+    if (field && !columns.includes(field)) columns[columnIndex] = field;
+  });
+  return columns;
 }
 
 /** Returns a message for the handler if the matches cannot be used. */
 export function findMatchProblem(columns: ColumnMatches): string | null {
-  const repeatedField = columns.find((field, index) => field !== null && columns.indexOf(field) !== index);
+  const repeatedField = columns.find(
+    (field, index) => field !== null && field !== 'notes' && columns.indexOf(field) !== index,
+  );
   if (repeatedField)
     return `Two columns are matched to ${IMPORT_FIELDS[repeatedField].label}. Leave one out.`;
   // Without any of these, every run would look clear.
@@ -87,7 +101,9 @@ export function findMatchProblem(columns: ColumnMatches): string | null {
 }
 
 function findField(heading: string): ImportField | null {
-  return (
-    FIELDS_BY_HEADING.get(heading.toLowerCase().replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z0-9]/g, '')) ?? null
-  );
+  return FIELDS_BY_HEADING.get(normaliseHeading(heading)) ?? null;
+}
+
+function normaliseHeading(heading: string): string {
+  return heading.toLowerCase().replace(/\([^()]*\)|\[[^[\]]*\]|[^a-z0-9]/g, '');
 }

@@ -10,7 +10,7 @@ import { formatCount, normaliseName } from '../../text';
 import type { ProgressCallback } from '../batches';
 import { ImportError, quoteCell, readEachRow, type ImportPlan } from '../importPlan';
 import type { CsvTable } from '../readImportFile';
-import { findMatchProblem, matchColumns } from './columns';
+import { findMatchProblem, matchColumns, type ColumnMatches } from './columns';
 import { createRowReader, type ImportedRow, type ImportOptions } from './rowReader';
 
 // More than this means a whole show's results, or a column that is wrongly matched to Dog.
@@ -59,8 +59,6 @@ export async function planSpreadsheetImport(
 
   const { items, refusedRows } = await readEachRow(table.rows, readRowWithDog, onProgress);
   const newRows = rejectDuplicates(items, log.runs);
-  const totalOnlyCount = newRows.filter((row) => row.hasTotalOnly).length;
-  const totalOnlyNotice = `The file lists no refusals for ${formatCount(totalOnlyCount, 'faulted run')}. Their fives count as course faults.`;
   return {
     newDogs: createdDogs,
     newRuns: newRows.map((row) => row.run),
@@ -68,8 +66,25 @@ export async function planSpreadsheetImport(
     updatedRuns: [],
     duplicateCount: items.length - newRows.length,
     refusedRows,
-    notices: totalOnlyCount > 0 ? [totalOnlyNotice] : [],
+    notices: listNotices(newRows, options.columns),
   };
+}
+
+function listNotices(rows: ImportedRow[], columns: ColumnMatches): string[] {
+  const notices: string[] = [];
+  const totalOnlyCount = rows.filter((row) => row.hasTotalOnly).length;
+  if (totalOnlyCount > 0) {
+    notices.push(
+      `No refusals are listed for ${formatCount(totalOnlyCount, 'faulted run')}. Each 5 is logged as a course fault.`,
+    );
+  }
+  const hasFaultParts = columns.includes('refusals') || columns.includes('timeFaults');
+  if (hasFaultParts && columns.includes('faults') && !columns.includes('totalFaults')) {
+    notices.push(
+      'Faults is read as the total. If it leaves out refusals or time faults, match it to Course faults.',
+    );
+  }
+  return notices;
 }
 
 function checkOptions({ columns, fallbackDate, fallbackDogName }: ImportOptions): void {

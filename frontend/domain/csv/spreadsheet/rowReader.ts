@@ -95,7 +95,8 @@ function toRowFields(cells: string[], columns: ColumnMatches, fallbackFields: Ro
     if (columnIndex >= columns.length)
       throw new ImportError('It has more cells than there are headings. Look for a stray comma.');
     const field = columns[columnIndex];
-    if (field) fields[field] = cell;
+    if (field === 'notes' && fields.notes) fields.notes += `\n${cell}`;
+    else if (field) fields[field] = cell;
   });
   return fields;
 }
