@@ -5,8 +5,6 @@ import { getDefaultImportOptions } from '../../frontend/domain/csv/spreadsheet/p
 import type { ImportOptions } from '../../frontend/domain/csv/spreadsheet/rowReader';
 import type { Logbook } from '../../frontend/domain/logbook';
 
-const NOW_MS = Date.UTC(2026, 5, 1);
-
 /** Runs both stages of an import on `text`. */
 export async function planTextImport(
   text: string,
@@ -15,5 +13,5 @@ export async function planTextImport(
 ) {
   const table = await readImportFile({ byteCount: text.length, readText: async () => text });
   const allOptions = { ...getDefaultImportOptions(table, log.dogs), ...options };
-  return planImport(table, allOptions, log, { createId: randomUUID, nowMs: NOW_MS });
+  return planImport(table, allOptions, log, { createId: randomUUID, nowMs: Date.now() });
 }

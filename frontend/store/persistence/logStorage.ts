@@ -1,6 +1,8 @@
 // The storage engine under redux-persist: maps the state to paged tables, in an order that is safe to kill.
 
 import difference from 'lodash/difference';
+import omit from 'lodash/omit';
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import { z } from 'zod';
 import { createPlaceholderDog, dogSchema } from '../../domain/dog';
@@ -55,21 +57,24 @@ export function createLogStorage(storage: PageStorage): LogStorage {
     const keys = listedKeys ?? [];
 
     const deletedDogIds = toIds(await tables.dogDeletions.load(keys));
-    const isDeleted = (dogId: string | null): boolean => dogId !== null && deletedDogIds.includes(dogId);
-    const dogs = (await tables.dogs.load(keys)).filter((dog) => !isDeleted(dog.id));
-    const runs = await tables.runs.load(keys);
-    const runGroups = groupRuns(runs.filter((run) => !isDeleted(run.dogId)));
+    const dogs = (await tables.dogs.load(keys)).filter((dog) => !deletedDogIds.includes(dog.id));
+    const storedGroups = groupRuns(await tables.runs.load(keys));
+    const runGroups = omit(storedGroups, deletedDogIds);
+    const deletedRuns = deletedDogIds.flatMap((dogId) => storedGroups[dogId] ?? []);
+    const [deletedDrafts, drafts] = partition(storedGroups[DRAFTS_GROUP], (draft) =>
+      deletedDogIds.includes(draft.dogId ?? ''),
+    );
     const unreadableDogIds = difference(Object.keys(runGroups), [DRAFTS_GROUP], toIds(dogs));
     const [settings = DEFAULT_SETTINGS] = await tables.settings.load(keys);
     const [timer = IDLE_TIMER] = await tables.timer.load(keys);
     const log = {
       dogs: sortDogs([...dogs, ...unreadableDogIds.map(createPlaceholderDog)]),
-      runGroups,
+      runGroups: { ...runGroups, [DRAFTS_GROUP]: drafts },
       removedWatchRunIds: toIds(await tables.removedWatchRuns.load(keys)),
       malformedWatchMessages: toIds(await tables.malformedMessages.load(keys)),
     };
 
-    writeQueue = finishInterruptedWrites(toIds(runs.filter((run) => isDeleted(run.dogId))), deletedDogIds);
+    writeQueue = finishInterruptedWrites(toIds([...deletedRuns, ...deletedDrafts]), deletedDogIds);
     queuedState = { log, settings, timer };
     return queuedState;
   }

@@ -24,7 +24,7 @@ export class PageStorage {
   /** Resolves with null if the page cannot be read. */
   async readLines(key: string): Promise<string[] | null> {
     const text = await readWithRetries(() => this.storage.getItem(key));
-    return text ? text.split('\n').filter((line) => line.trim() !== '') : null;
+    return text ? text.trimEnd().split('\n').filter(Boolean) : null;
   }
 
   /** Never rejects: retries with exponential backoff until the page is on disk. */

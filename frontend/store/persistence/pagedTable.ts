@@ -46,7 +46,7 @@ export class PagedTable<Item extends StoredRecord> {
       if (lines) this.loadPage(key, lines);
       else this.readFailures.pageCount += 1;
     }
-    return Array.from(this.entriesById.values(), (entry) => entry.record);
+    return [...this.entriesById.values()].map((entry) => entry.record);
   }
 
   async put(records: readonly Item[]): Promise<void> {
