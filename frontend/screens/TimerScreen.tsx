@@ -68,18 +68,20 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
         {!stopwatch && dogs.length > 1 && (
           <DogChips dogs={dogs} selectedId={dog?.id} onSelect={setChosenDogId} />
         )}
-        <DialArea onLayout={onLayout}>
-          {dialAreaHeight > 0 && (
-            <TimerDial
-              stopwatch={stopwatch}
-              size={Math.min(DIAL_SIZE, dialAreaHeight)}
-              caption={describeStatus(stopwatch)}
-            />
-          )}
+        <TopArea>
+          <DialArea onLayout={onLayout}>
+            {dialAreaHeight > 0 && (
+              <TimerDial
+                stopwatch={stopwatch}
+                size={Math.min(DIAL_SIZE, dialAreaHeight)}
+                caption={describeStatus(stopwatch)}
+              />
+            )}
+          </DialArea>
           {stopwatch && isEliminationDue(stopwatch) && (
             <EliminationPrompt onConfirm={() => recordMark('elimination')} />
           )}
-        </DialArea>
+        </TopArea>
         <MarkControls stopwatch={stopwatch} onMark={recordMark} onUndo={undoMark} />
         <Row>
           {stopwatch ? (
@@ -113,8 +115,14 @@ const Body = styled.View`
   padding: 0 ${spacing.md}px;
 `;
 
-const DialArea = styled.View`
+// The prompt takes its room from the dial, so the buttons never move during a run.
+const TopArea = styled.View`
   flex: 5;
+  gap: ${spacing.xs}px;
+`;
+
+const DialArea = styled.View`
+  flex: 1;
   align-items: center;
   justify-content: center;
 `;

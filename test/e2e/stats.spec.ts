@@ -94,7 +94,7 @@ test.describe('with two timed runs', () => {
 test('5,000 runs draw a bounded number of points', async ({ phone }) => {
   await phone.launch(generateLog(5000, 1));
   await phone.openTab('Stats');
-  await phone.expectText(/These 30 are typical of all 1,\d{3} runs/);
+  await phone.expectText(/Drawing 30 of 1,\d{3} runs/);
 });
 
 test.describe('Compare', () => {

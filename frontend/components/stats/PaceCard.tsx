@@ -83,11 +83,11 @@ export function PaceCard({ runs }: { runs: readonly ScoredRun[] }): ReactNode {
           />
           <Text variant="detail">
             {key} Filled dots are clears.
-            {points.length < allPoints.length && ` These ${points.length} are typical of all ${runsText}.`}
+            {points.length < allPoints.length && ` Drawing ${points.length} of ${runsText}.`}
           </Text>
           <Pager
             noun="run"
-            caption={`${formatCalendarDate(selected.run.date)} · ${formatPace(selected.value, metric)}`}
+            caption={`${formatCalendarDate(selected.run.date)}\n${formatPace(selected.value, metric)}`}
             index={selectedIndex}
             count={points.length}
             onChange={setSelectedIndex}

@@ -24,10 +24,6 @@ export function EliminationPrompt({ onConfirm }: { onConfirm: () => void }): Rea
 }
 
 const Panel = styled(Card)`
-  position: absolute;
-  right: 0;
-  bottom: 0;
-  left: 0;
   gap: ${spacing.xs}px;
   padding: ${spacing.sm}px;
   background-color: ${colors.eliminatedTint};

@@ -10,6 +10,7 @@ import { Text } from '../ui/Text';
 
 export const DIAL_SIZE = 240;
 
+const MIN_SIZE_FOR_CAPTION = 140;
 const RING_WIDTH = 10;
 const RING_RADIUS = (DIAL_SIZE - RING_WIDTH) / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
@@ -45,9 +46,11 @@ export function TimerDial({ stopwatch, size, caption }: TimerDialProps): ReactNo
         {stopwatch && <SweepArc startedAtMs={stopwatch.startedAtMs} />}
       </Svg>
       <ElapsedDigits stopwatch={stopwatch} fontSize={(fontSizes.timer * size) / DIAL_SIZE} />
-      <Text variant="control" color="secondaryText" aria-live="polite" isCompact>
-        {caption}
-      </Text>
+      {size >= MIN_SIZE_FOR_CAPTION && (
+        <Text variant="control" color="secondaryText" aria-live="polite" isCompact>
+          {caption}
+        </Text>
+      )}
     </Disc>
   );
 }

@@ -35,15 +35,16 @@ export function getMeanPace(points: readonly PacePoint[]): number | null {
   return points.length === 0 ? null : meanBy(points, (point) => point.value);
 }
 
-/** At most `maxCount` real runs: from each equal slice of `points`, the one nearest the slice's mean. */
+/** At most `maxCount` real runs: the one nearest the mean of each equal slice, ending with the latest run. */
 export function samplePacePoints(points: readonly PacePoint[], maxCount: number): readonly PacePoint[] {
   if (points.length <= maxCount) return points;
   const getBoundary = (index: number): number => Math.floor((index * points.length) / maxCount);
-  return range(maxCount).map((index) => {
+  const typicalPoints = range(maxCount - 1).map((index) => {
     const slice = points.slice(getBoundary(index), getBoundary(index + 1));
     const mean = getMeanPace(slice) ?? 0;
     return slice.reduce((nearest, point) =>
       Math.abs(point.value - mean) < Math.abs(nearest.value - mean) ? point : nearest,
     );
   });
+  return [...typicalPoints, ...points.slice(-1)];
 }
