@@ -21,6 +21,7 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/namespace': 'off',
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -40,7 +40,7 @@ export const faultEventSchema = z.object({
   cause: z.enum(FAULT_CAUSES).nullable(),
 });
 
-export const runSchema = z
+const uncompiledRunSchema = z
   .object({
     id: idSchema,
     dogId: idSchema.nullable(),
@@ -73,6 +73,9 @@ export const runSchema = z
     path: ['dogId'],
     error: 'dogId is required when status is "confirmed"',
   });
+
+/** Compiled, because every stored run is validated at launch. */
+export const runSchema = z.compile(uncompiledRunSchema);
 
 export type RunKind = (typeof RUN_KINDS)[number];
 export type CourseType = (typeof COURSE_TYPES)[number];

@@ -20,12 +20,15 @@ export interface ShowDay {
 
 const getShowKey = memoize((showName: string | null): string => normaliseName(showName ?? ''));
 
+const getShowSpan = memoize((date: CalendarDate): [CalendarDate, CalendarDate] => [
+  addCalendarDays(date, -MAX_SHOW_SPAN_DAYS),
+  addCalendarDays(date, MAX_SHOW_SPAN_DAYS),
+]);
+
 /** Show runs with the same name on nearby days. An unnamed show lasts one day.  */
 export function findRunsAtShow(runsByDog: readonly (readonly Run[])[], show: ShowReference): Run[] {
   const showKey = normaliseName(show.showName ?? '');
-  const spanDays = showKey === '' ? 0 : MAX_SHOW_SPAN_DAYS;
-  const firstDate = addCalendarDays(show.date, -spanDays);
-  const lastDate = addCalendarDays(show.date, spanDays);
+  const [firstDate, lastDate] = showKey === '' ? [show.date, show.date] : getShowSpan(show.date);
   return runsByDog
     .flatMap((runs) => sliceByDate(runs, firstDate, lastDate))
     .filter((run) => run.kind === 'show' && getShowKey(run.showName) === showKey)

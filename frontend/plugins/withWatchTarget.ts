@@ -17,8 +17,9 @@ const withWatchTarget: ConfigPlugin = (config) =>
       const targets = project.rootObject.props.targets.filter((target) => PBXNativeTarget.is(target));
       const watchTarget = targets.find((target) => target.isWatchOSTarget());
       const phoneTarget = targets.find((target) => !target.isWatchOSTarget());
-      if (!watchTarget || !phoneTarget)
+      if (!watchTarget || !phoneTarget) {
         throw new Error(`${project.filePath} needs an iOS and a watchOS target`);
+      }
 
       addSharedSources(project, watchTarget);
       moveEmbedPhaseAfterResources(phoneTarget, watchTarget);

@@ -49,8 +49,9 @@ export function createStoreBilling(iap: IapClient): Billing {
   function processPurchases(purchases: ExpoIap.Purchase[]): 'unlocked' | 'pending' | null {
     const unlocks = purchases.filter((purchase) => purchase.productId === UNLOCK_PRODUCT_ID);
     const completed = unlocks.find((purchase) => purchase.purchaseState === 'purchased');
-    if (!completed)
+    if (!completed) {
       return unlocks.some((purchase) => purchase.purchaseState === 'pending') ? 'pending' : null;
+    }
     finishPurchase(completed);
     return 'unlocked';
   }

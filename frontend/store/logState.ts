@@ -12,6 +12,7 @@ import type { Dog } from '../domain/dog';
 import type { Usage } from '../domain/freeTier';
 import type { Logbook } from '../domain/logbook';
 import { compareRuns, type Run } from '../domain/run';
+import { insertRuns, omitRuns } from './runGroup';
 
 export const DRAFTS_GROUP = 'drafts';
 
@@ -33,21 +34,19 @@ export const EMPTY_LOG: LogState = {
 
 /** Inserts the records, replacing any with the same id. */
 export function upsertRecords(log: LogState, { dogs, runs }: Logbook): LogState {
-  const runIds = new Set(runs.map((run) => run.id));
-  const runGroups = rejectRuns(log, (run) => runIds.has(run.id));
+  const runGroups = omitFromGroups(log, runs);
   for (const [groupKey, addedRuns] of Object.entries(groupRuns(runs))) {
-    runGroups[groupKey] = mergeSortedRuns(runGroups[groupKey] ?? [], addedRuns);
+    runGroups[groupKey] = insertRuns(runGroups[groupKey] ?? [], addedRuns);
   }
   return { ...log, runGroups, dogs: dogs.length === 0 ? log.dogs : sortDogs(unionBy(dogs, log.dogs, 'id')) };
 }
 
 export function removeRuns(log: LogState, isRemoved: (run: Run) => boolean): LogState {
-  const watchRunIds = listRuns(log)
-    .filter(isRemoved)
-    .flatMap((run) => run.watchRunId ?? []);
+  const removedRuns = listRuns(log).filter(isRemoved);
+  const watchRunIds = removedRuns.flatMap((run) => run.watchRunId ?? []);
   return {
     ...log,
-    runGroups: rejectRuns(log, isRemoved),
+    runGroups: omitFromGroups(log, removedRuns),
     removedWatchRunIds: union(log.removedWatchRunIds, watchRunIds),
   };
 }
@@ -81,16 +80,7 @@ export function getUsage(log: LogState): Usage {
   };
 }
 
-function rejectRuns(log: LogState, isRejected: (run: Run) => boolean): LogState['runGroups'] {
-  return mapValues(log.runGroups, (runs) =>
-    runs.some(isRejected) ? runs.filter((run) => !isRejected(run)) : runs,
-  );
-}
-
-/** Sorts only the overlap, which is empty in the usual case of adding the newest run. */
-function mergeSortedRuns(runs: Run[], addedRuns: Run[]): Run[] {
-  const [earliestAdded] = addedRuns;
-  if (!earliestAdded) return runs;
-  const overlapStart = runs.findLastIndex((run) => compareRuns(run, earliestAdded) < 0) + 1;
-  return runs.slice(0, overlapStart).concat(runs.slice(overlapStart).concat(addedRuns).sort(compareRuns));
+function omitFromGroups(log: LogState, runs: readonly Run[]): LogState['runGroups'] {
+  const ids = new Set(runs.map((run) => run.id));
+  return mapValues(log.runGroups, (group) => omitRuns(group, ids));
 }

@@ -19,8 +19,9 @@ test('acceptance 11: every screen works with the network off', async ({ phone, p
 test('a corrupt record is reported once, and the rest still loads', async ({ phone, page }) => {
   await phone.launch({ dogs: [dog], runs: [buildRun(dog), buildRun(dog, { notes: 'corrupt me' })] });
   await page.evaluate(() => {
-    for (const [key, value] of Object.entries(localStorage))
+    for (const [key, value] of Object.entries(localStorage)) {
       localStorage.setItem(key, value.replace('corrupt me', '"'));
+    }
   });
   await phone.restart();
   await phone.expectText('1 record could not be read');

@@ -106,10 +106,9 @@ test.describe('a new run', () => {
       await phone.expectText('Saved: Clear in 35.00 s');
     });
 
-    test('the next clear round takes two taps plus its digits', async ({ phone, page }) => {
+    test('the next clear round takes two taps plus its digits', async ({ phone }) => {
       await expect(phone.getField('Run time (s)')).toBeInViewport();
-      await phone.getField('Run time (s)').click();
-      await page.keyboard.type('33.1');
+      await phone.fill({ 'Run time (s)': '33.1' });
       await phone.tap('Save');
       await phone.expectText('2 runs · 2 clear');
       await expect(phone.getRunRows().first()).toHaveAccessibleName(/^Jumping, Clear in 33.10 s.*1 point$/);

@@ -39,5 +39,5 @@ function describeStatus({ paired, installed, reachable }: WatchStatus): string {
   if (reachable) return 'Runs you send arrive as drafts.';
   if (!paired) return 'Pair an Apple Watch or Wear OS watch with this phone.';
   if (!installed) return 'Install Ringbook on your watch.';
-  return 'Runs wait on the watch until it connects.';
+  return 'Open Ringbook on your watch. Runs wait there until they are delivered.';
 }

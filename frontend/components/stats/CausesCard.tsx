@@ -14,8 +14,9 @@ export function CausesCard({ causes }: { causes: CauseCost[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleCauses = isExpanded ? causes : causes.slice(0, COLLAPSED_CAUSE_COUNT);
   const [worst] = causes;
-  if (!worst)
+  if (!worst) {
     return <TitledCard title={TITLE} footnote="Tap a cause when you log a fault, and see what to train." />;
+  }
   return (
     <TitledCard
       title={TITLE}

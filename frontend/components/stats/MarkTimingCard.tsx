@@ -13,8 +13,9 @@ const THIRD_NAMES = ['First', 'Middle', 'Last'];
 export function MarkTimingCard({ runs }: { runs: readonly ScoredRun[] }): ReactNode {
   const counts = countMarksByThird(runs);
   const maxCount = Math.max(...counts);
-  if (maxCount === 0)
+  if (maxCount === 0) {
     return <TitledCard title={TITLE} footnote="Mark faults on the timer or your watch to see this." />;
+  }
 
   const isTied = counts.indexOf(maxCount) !== counts.lastIndexOf(maxCount);
   const headline = isTied

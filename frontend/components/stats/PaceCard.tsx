@@ -48,7 +48,7 @@ export function PaceCard({ runs }: { runs: readonly ScoredRun[] }): ReactNode {
   const [first, last, selected] = [points[0], points.at(-1), points[selectedIndex]];
   const { axisTitle, key, needs } = METRIC_TEXTS[metric];
   const headline = selected
-    ? `${formatPace(getMeanPace(allPoints), metric)} on average`
+    ? `${formatPace(getMeanPace(runs, metric), metric)} on average`
     : 'Nothing to draw yet';
   const runsText = formatCount(allPoints.length, 'run');
 

@@ -30,8 +30,9 @@ export function createDateReader(columnCells: readonly string[]): (cell: string)
   const monthFirstCell = [...new Set(columnCells)].find((cell) => isMonthFirst(splitDate(cell)));
   return memoize((cell: string) => {
     const parts = splitDate(cell);
-    if (isMonthFirst(parts))
+    if (isMonthFirst(parts)) {
       throw new ImportError(`The date ${quoteCell(cell)} has its month first. Put the day first.`);
+    }
     const date = toDate(parts);
     if (!date) throw new ImportError(`${quoteCell(cell)} is not a date. Write it like 14/09/2025.`);
     if (monthFirstCell && isOrderAmbiguous(parts)) {

@@ -61,8 +61,9 @@ export async function readImportFile(file: TextFile, onProgress?: ProgressCallba
 
 async function readDecodedText(file: TextFile): Promise<string> {
   const text = await file.readText().catch(() => null);
-  if (text === null || text.includes('\ufffd') || text.includes('\0'))
+  if (text === null || text.includes('\ufffd') || text.includes('\0')) {
     throw new ImportError(ENCODING_MESSAGE);
+  }
   return text;
 }
 

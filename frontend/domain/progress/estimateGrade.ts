@@ -2,7 +2,7 @@ import { getToday } from '../calendarDate';
 import { parseGradeRange } from '../classNames';
 import type { Dog } from '../dog';
 import { MAX_GRADE } from '../limits';
-import type { Run } from '../run';
+import { sliceByDate, type Run } from '../run';
 
 /**
  * The default for a run's grade. Dogs only move up, so a past run's grade is at most that of the
@@ -13,8 +13,9 @@ export function estimateGrade(
   dogRuns: readonly Run[],
   run: Pick<Run, 'date' | 'className'>,
 ): number {
-  if (run.date >= getToday()) return dog.grade;
-  const nextGradedRun = dogRuns.find((other) => other.grade !== null && other.date >= run.date);
+  const today = getToday();
+  if (run.date >= today) return dog.grade;
+  const nextGradedRun = sliceByDate(dogRuns, run.date, today).find((other) => other.grade !== null);
   const classGrades = parseGradeRange(run.className ?? '');
   return Math.min(dog.grade, nextGradedRun?.grade ?? MAX_GRADE, classGrades?.highest ?? MAX_GRADE);
 }

@@ -1,9 +1,7 @@
 // A dog's records. Only clear rounds set them.
 
-import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
 import { isClear, type ScoredRun } from './countedRuns';
-import { getPacePoints, type PacePoint } from './pace';
+import { measurePace, type PacePoint } from './pace';
 
 export interface Bests {
   fastestClear: PacePoint | null;
@@ -13,20 +11,22 @@ export interface Bests {
 
 /** `runs` must be in chronological order. */
 export function findBests(runs: readonly ScoredRun[]): Bests {
-  const clearRuns = runs.filter(isClear);
-  return {
-    fastestClear: minBy(getPacePoints(clearRuns, 'time'), (point) => point.value) ?? null,
-    widestMargin: maxBy(getPacePoints(clearRuns, 'margin'), (point) => point.value) ?? null,
-    longestClearStreak: countLongestClearStreak(runs),
-  };
-}
-
-function countLongestClearStreak(runs: readonly ScoredRun[]): number {
-  let longestStreak = 0;
+  const bests: Bests = { fastestClear: null, widestMargin: null, longestClearStreak: 0 };
   let currentStreak = 0;
-  for (const run of runs) {
-    currentStreak = isClear(run) ? currentStreak + 1 : 0;
-    longestStreak = Math.max(longestStreak, currentStreak);
+  for (const scoredRun of runs) {
+    currentStreak = isClear(scoredRun) ? currentStreak + 1 : 0;
+    if (currentStreak === 0) continue;
+    bests.longestClearStreak = Math.max(bests.longestClearStreak, currentStreak);
+
+    const { run } = scoredRun;
+    const time = measurePace(run, 'time');
+    const margin = measurePace(run, 'margin');
+    if (time !== null && time < (bests.fastestClear?.value ?? Infinity)) {
+      bests.fastestClear = { run, value: time };
+    }
+    if (margin !== null && margin > (bests.widestMargin?.value ?? -Infinity)) {
+      bests.widestMargin = { run, value: margin };
+    }
   }
-  return longestStreak;
+  return bests;
 }

@@ -1,6 +1,6 @@
 // Time, speed and margin under SCT, for finished runs that have a time.
 
-import meanBy from 'lodash/meanBy';
+import mean from 'lodash/mean';
 import range from 'lodash/range';
 import type { Run } from '../run';
 import { toHundredths } from '../scoring';
@@ -31,8 +31,13 @@ export function getPacePoints(runs: readonly ScoredRun[], metric: PaceMetric): P
   return points;
 }
 
-export function getMeanPace(points: readonly PacePoint[]): number | null {
-  return points.length === 0 ? null : meanBy(points, (point) => point.value);
+export function getMeanPace(runs: readonly { run: Run }[], metric: PaceMetric): number | null {
+  const values: number[] = [];
+  for (const { run } of runs) {
+    const value = measurePace(run, metric);
+    if (value !== null) values.push(value);
+  }
+  return values.length === 0 ? null : mean(values);
 }
 
 /** At most `maxCount` real runs: the one nearest the mean of each equal slice, ending with the latest run. */
@@ -41,9 +46,9 @@ export function samplePacePoints(points: readonly PacePoint[], maxCount: number)
   const getBoundary = (index: number): number => Math.floor((index * points.length) / maxCount);
   const typicalPoints = range(maxCount - 1).map((index) => {
     const slice = points.slice(getBoundary(index), getBoundary(index + 1));
-    const mean = getMeanPace(slice) ?? 0;
+    const sliceMean = mean(slice.map((point) => point.value));
     return slice.reduce((nearest, point) =>
-      Math.abs(point.value - mean) < Math.abs(nearest.value - mean) ? point : nearest,
+      Math.abs(point.value - sliceMean) < Math.abs(nearest.value - sliceMean) ? point : nearest,
     );
   });
   return [...typicalPoints, ...points.slice(-1)];

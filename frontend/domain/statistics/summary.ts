@@ -6,7 +6,7 @@ import { findBests, type Bests } from './bests';
 import { getClearRate, rankCourseTypes, type CourseRank, type Rate } from './clearRates';
 import type { ScoredRun } from './countedRuns';
 import { rankLostClearCauses, sumFaultSources, type CauseCost, type FaultSourceTotals } from './faults';
-import { getMeanPace, getPacePoints } from './pace';
+import { getMeanPace } from './pace';
 
 export interface Summary {
   clearRate: Rate;
@@ -24,8 +24,8 @@ export function summariseRuns(runs: readonly ScoredRun[]): Summary {
   return {
     clearRate: getClearRate(runs),
     meanFaults: runs.length === 0 ? null : meanBy(runs, ({ score }) => toHundredths(score.totalFaults)) / 100,
-    meanSpeed: getMeanPace(getPacePoints(runs, 'speed')),
-    meanMargin: getMeanPace(getPacePoints(runs, 'margin')),
+    meanSpeed: getMeanPace(runs, 'speed'),
+    meanMargin: getMeanPace(runs, 'margin'),
     faultSources: sumFaultSources(runs),
     causes: rankLostClearCauses(runs),
     courses: rankCourseTypes(runs),

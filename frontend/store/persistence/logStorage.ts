@@ -97,8 +97,9 @@ export function createLogStorage(storage: PageStorage): LogStorage {
     if (previous.log !== next.log) await writeLogChanges(previous.log, next.log);
     // After the log, so that a timed run is on disk before its timer is cleared.
     if (previous.timer !== next.timer) await tables.timer.put([{ ...next.timer, id: SINGLETON_ID }]);
-    if (previous.settings !== next.settings)
+    if (previous.settings !== next.settings) {
       await tables.settings.put([{ ...next.settings, id: SINGLETON_ID }]);
+    }
   }
 
   /** Tombstones precede the removals that they describe, and dogs precede their runs. */

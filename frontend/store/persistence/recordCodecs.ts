@@ -1,10 +1,8 @@
 // How each record type maps to the values of a line. docs/storage.md describes the format.
 
-import { z } from 'zod';
+import type { z } from 'zod';
 import { runSchema, type FaultEvent, type Run } from '../../domain/run';
 import type { RecordCodec } from './recordLine';
-
-const compiledRunSchema = z.compile(runSchema);
 
 export function createObjectCodec<Item>(schema: z.ZodType<Item>): RecordCodec<Item> {
   return { encode: (record) => [record], decode: (values) => schema.parse(values[1]) };
@@ -67,7 +65,7 @@ export const runCodec: RecordCodec<Run> = {
       createdAt: values[24],
       updatedAt: values[25],
     };
-    return compiledRunSchema.validate(run) ? run : null;
+    return runSchema.validate(run) ? run : null;
   },
 };
 

@@ -1,8 +1,6 @@
 // Merges a backup into the log by id. The newer edit wins and nothing is deleted.
 
 import mapValues from 'lodash/mapValues';
-import orderBy from 'lodash/orderBy';
-import uniqBy from 'lodash/uniqBy';
 import type { z } from 'zod';
 import { createPlaceholderDog, dogSchema, type Dog } from '../../dog';
 import type { Logbook } from '../../logbook';
@@ -102,7 +100,11 @@ function mergeById<Item extends Dog | Run>(
   existing: readonly Item[],
 ): { added: Item[]; updated: Item[]; skippedCount: number } {
   const updatedAtById = new Map(existing.map((record) => [record.id, record.updatedAt]));
-  const newestCopies = uniqBy(orderBy(incoming, 'updatedAt', 'desc'), 'id').reverse();
+  const newestById = new Map<string, Item>();
+  for (const record of incoming) {
+    if (record.updatedAt >= (newestById.get(record.id)?.updatedAt ?? 0)) newestById.set(record.id, record);
+  }
+  const newestCopies = [...newestById.values()];
   const added = newestCopies.filter((record) => !updatedAtById.has(record.id));
   const updated = newestCopies.filter(
     (record) => record.updatedAt > (updatedAtById.get(record.id) ?? Infinity),

@@ -92,11 +92,13 @@ export function findMatchProblem(columns: ColumnMatches): string | null {
   const repeatedField = columns.find(
     (field, index) => field !== null && field !== 'notes' && columns.indexOf(field) !== index,
   );
-  if (repeatedField)
+  if (repeatedField) {
     return `Two columns are matched to ${IMPORT_FIELDS[repeatedField].label}. Leave one out.`;
+  }
   // Without any of these, every run would look clear.
-  if (!SCORE_FIELDS.some((field) => columns.includes(field)))
+  if (!SCORE_FIELDS.some((field) => columns.includes(field))) {
     return 'No column is matched to Faults or Result. Match one.';
+  }
   return null;
 }
 

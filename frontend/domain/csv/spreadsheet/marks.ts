@@ -23,8 +23,9 @@ export interface Marks {
 }
 
 export function findOutcome(cell: string): Outcome | null {
-  if (DID_NOT_RUN_PATTERN.test(cell))
+  if (DID_NOT_RUN_PATTERN.test(cell)) {
     throw new ImportError(`${quoteCell(cell)} means that the dog did not run.`);
+  }
   return OUTCOME_PATTERNS.find(([, pattern]) => pattern.test(cell))?.[0] ?? null;
 }
 

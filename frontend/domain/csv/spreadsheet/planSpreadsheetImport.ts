@@ -42,8 +42,9 @@ export async function planSpreadsheetImport(
   const getDogId = memoize((name: string): string => {
     const knownDog = findDogByName([...log.dogs, ...createdDogs], name);
     if (knownDog) return knownDog.id;
-    if (createdDogs.length === MAX_NEW_DOG_COUNT)
+    if (createdDogs.length === MAX_NEW_DOG_COUNT) {
       throw new ImportError(`One file can add up to ${MAX_NEW_DOG_COUNT} dogs.`);
+    }
     const dog = { ...createBlankDog(context.createId(), context.nowMs + createdDogs.length), name };
     createdDogs.push(dog);
     return dog.id;
@@ -54,7 +55,9 @@ export async function planSpreadsheetImport(
   function readRowWithDog(cells: string[]): ImportedRow {
     const row = readRow(cells);
     createdAt += 1;
-    return { ...row, run: { ...row.run, dogId: getDogId(row.dogName), createdAt } };
+    row.run.createdAt = createdAt;
+    row.run.dogId = getDogId(row.dogName);
+    return row;
   }
 
   const { items, refusedRows } = await readEachRow(table.rows, readRowWithDog, onProgress);
@@ -90,18 +93,21 @@ function listNotices(rows: ImportedRow[], columns: ColumnMatches): string[] {
 function checkOptions({ columns, fallbackDate, fallbackDogName }: ImportOptions): void {
   const matchProblem = findMatchProblem(columns);
   if (matchProblem) throw new ImportError(matchProblem);
-  if (!columns.includes('date') && !fallbackDate)
+  if (!columns.includes('date') && !fallbackDate) {
     throw new ImportError('The file has no date column. Choose the date of its runs.');
-  if (!columns.includes('dog') && !fallbackDogName.trim())
+  }
+  if (!columns.includes('dog') && !fallbackDogName.trim()) {
     throw new ImportError('The file has no dog column. Say whose runs these are.');
+  }
 }
 
 function findDogByName(dogs: readonly Dog[], name: string): Dog | undefined {
   const isMatch = (candidate: string | null): boolean => getNameKey(candidate ?? '') === getNameKey(name);
   const nameMatches = dogs.filter((dog) => isMatch(dog.name));
   const matches = nameMatches.length > 0 ? nameMatches : dogs.filter((dog) => isMatch(dog.callName));
-  if (matches.length > 1)
+  if (matches.length > 1) {
     throw new ImportError(`Two of your dogs are called ${quoteCell(name)}. Rename one first.`);
+  }
   return matches[0];
 }
 

@@ -83,13 +83,15 @@ function checkFigures(fields: ScoreFields, stated: StatedScore): void {
 
 function checkOutcome(fields: ScoreFields, { outcomes }: StatedScore): void {
   const { result, totalFaults } = scoreRun(fields);
-  if (outcomes.has('clear') && result === 'eliminated')
+  if (outcomes.has('clear') && result === 'eliminated') {
     throw new ImportError('It is marked both clear and eliminated.');
+  }
   if (outcomes.has('clear') && result === 'faulted') {
     throw new ImportError(`It is marked clear, but scores ${formatFaults(totalFaults)} faults.`);
   }
-  if (outcomes.has('faulted') && result === 'clear')
+  if (outcomes.has('faulted') && result === 'clear') {
     throw new ImportError('It is not marked clear, but gives no faults.');
+  }
   if (fields.placing !== null && (fields.eliminated || fields.nfc)) {
     throw new ImportError(`It has a place, but is marked ${fields.nfc ? 'NFC' : 'eliminated'}.`);
   }

@@ -67,9 +67,7 @@ export function createRowReader(
     if (kind === 'training' && (score.nfc || score.placing !== null)) {
       throw new ImportError('A training run cannot have a place or be NFC.');
     }
-    const run: Run = {
-      ...createBlankRun(context, date),
-      ...score,
+    const details: Partial<Run> = {
       status: 'confirmed',
       kind,
       courseType,
@@ -81,7 +79,7 @@ export function createRowReader(
     };
     return {
       dogName,
-      run,
+      run: Object.assign(createBlankRun(context, date), score, details),
       hasTotalOnly: score.courseFaults > 0 && stated.courseFaults === null && stated.refusals === null,
     };
   };
@@ -92,8 +90,9 @@ function toRowFields(cells: string[], columns: ColumnMatches, fallbackFields: Ro
   cells.forEach((rawCell, columnIndex) => {
     const cell = rawCell.trim();
     if (BLANK_CELL_PATTERN.test(cell)) return;
-    if (columnIndex >= columns.length)
+    if (columnIndex >= columns.length) {
       throw new ImportError('It has more cells than there are headings. Look for a stray comma.');
+    }
     const field = columns[columnIndex];
     if (field === 'notes' && fields.notes) fields.notes += `\n${cell}`;
     else if (field) fields[field] = cell;
@@ -103,8 +102,9 @@ function toRowFields(cells: string[], columns: ColumnMatches, fallbackFields: Ro
 
 function readText(fields: RowFields, field: ImportField, maxLength: number): string | null {
   const text = unescapeFormula(fields[field] ?? '');
-  if (text.length > maxLength)
+  if (text.length > maxLength) {
     throw new ImportError(`${IMPORT_FIELDS[field].label} is over ${maxLength} characters long.`);
+  }
   return text || null;
 }
 

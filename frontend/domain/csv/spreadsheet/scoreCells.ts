@@ -115,7 +115,8 @@ function getAgreedValue(description: string, candidates: (number | null)[]): num
   const [value, ...otherValues] = candidates.filter((candidate) => candidate !== null);
   if (value === undefined) return null;
   const conflict = otherValues.find((other) => !isSameFigure(other, value));
-  if (conflict !== undefined)
+  if (conflict !== undefined) {
     throw new ImportError(`Two columns disagree on the ${description}: ${value} and ${conflict}.`);
+  }
   return value;
 }
