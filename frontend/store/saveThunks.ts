@@ -4,6 +4,7 @@ import { dogSchema, type Dog } from '../domain/dog';
 import { findExceededLimit, type FreeLimit } from '../domain/freeTier';
 import { getNextUpdatedAt, type Logbook } from '../domain/logbook';
 import { runSchema, type Run, type ShowKind } from '../domain/run';
+import { findShowKind } from '../domain/shows';
 import { recordsSaved } from './logSlice';
 import { getUsage, upsertRecords } from './logState';
 import { selectIsUnlocked } from './selectors';
@@ -33,13 +34,9 @@ export function saveDog(dog: Dog): SaveThunk {
 /** A show run with no show kind or grade gets the defaults that the form displayed. */
 export function saveRun(run: Run): SaveThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    const completedRun = runSchema.parse(
-      markUpdated(run.kind === 'show' ? applyShowDefaults(state, run) : run),
-    );
-    return dispatch(
-      saveRecords({ dogs: [], runs: [completedRun, ...propagateShowKind(state, completedRun)] }),
-    );
+    const validRun = runSchema.parse(run);
+    const runs = run.kind === 'show' ? completeShowRun(getState(), validRun) : [markUpdated(validRun)];
+    return dispatch(saveRecords({ dogs: [], runs }));
   };
 }
 
@@ -54,22 +51,17 @@ export function classifyShow(run: Run, showKind: ShowKind, grade: number | null)
   };
 }
 
-function applyShowDefaults(state: RootState, run: Run): Run {
-  const defaults = selectShowDefaults(state, run);
-  return { ...run, showKind: run.showKind ?? defaults.showKind, grade: run.grade ?? defaults.grade };
+/** Returns `run`, then the runs that take its show kind: that day's at the show, and any there with none. */
+function completeShowRun(state: RootState, run: Run): Run[] {
+  const otherRuns = selectRunsAtShow(state, run).filter((other) => other.id !== run.id);
+  const showKind = run.showKind ?? findShowKind(otherRuns, run.date);
+  const outdatedRuns = otherRuns.filter(
+    (other) => other.showKind !== showKind && (other.showKind === null || other.date === run.date),
+  );
+  return [run, ...outdatedRuns].map((showRun) => applyShowKind(state, showRun, showKind));
 }
 
-/** Gives `run`'s show kind to that day's other runs at the show, and to any run there that has none. */
-function propagateShowKind(state: RootState, run: Run): Run[] {
-  const { showKind } = run;
-  if (!showKind) return [];
-  return selectRunsAtShow(state, run)
-    .filter((other) => other.id !== run.id && other.showKind !== showKind)
-    .filter((other) => other.showKind === null || other.date === run.date)
-    .map((other) => applyShowKind(state, other, showKind));
-}
-
-function applyShowKind(state: RootState, run: Run, showKind: ShowKind): Run {
+function applyShowKind(state: RootState, run: Run, showKind: ShowKind | null): Run {
   return markUpdated({ ...run, showKind, grade: run.grade ?? selectEstimatedGrade(state, run) });
 }
 

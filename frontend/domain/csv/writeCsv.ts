@@ -25,10 +25,13 @@ export function unescapeFormula(cell: string): string {
 }
 
 function formatRows(rows: string[][]): string {
-  return (
-    Papa.unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_PATTERN, quotes: hasOtherDelimiter }) +
-    LINE_END
-  );
+  const text = Papa.unparse(rows, {
+    newline: LINE_END,
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: hasOtherDelimiter,
+  });
+  // Unlike +, join flattens the string, which frees the per-cell fragments that Papa concatenated.
+  return [text, LINE_END].join('');
 }
 
 /** Some spreadsheets also split on these, which would start a new cell inside the text. */

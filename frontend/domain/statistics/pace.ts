@@ -32,12 +32,15 @@ export function getPacePoints(runs: readonly ScoredRun[], metric: PaceMetric): P
 }
 
 export function getMeanPace(runs: readonly { run: Run }[], metric: PaceMetric): number | null {
-  const values: number[] = [];
+  let total = 0;
+  let count = 0;
   for (const { run } of runs) {
     const value = measurePace(run, metric);
-    if (value !== null) values.push(value);
+    if (value === null) continue;
+    total += value;
+    count += 1;
   }
-  return values.length === 0 ? null : mean(values);
+  return count === 0 ? null : total / count;
 }
 
 /** At most `maxCount` real runs: the one nearest the mean of each equal slice, ending with the latest run. */

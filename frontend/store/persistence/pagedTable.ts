@@ -50,6 +50,7 @@ export class PagedTable<Item extends StoredRecord> {
   }
 
   async put(records: readonly Item[]): Promise<void> {
+    if (records.length === 0) return;
     for (const batch of chunk(records, PUT_BATCH_SIZE)) {
       for (const record of batch) this.stageRecord(record);
       await this.writeDirtyPages();
@@ -58,6 +59,7 @@ export class PagedTable<Item extends StoredRecord> {
   }
 
   async remove(ids: readonly string[]): Promise<void> {
+    if (ids.length === 0) return;
     for (const id of ids) {
       const entry = this.entriesById.get(id);
       if (entry) this.stageRemoval(entry);
