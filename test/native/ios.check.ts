@@ -118,25 +118,21 @@ describe('the Apple Watch target', () => {
 });
 
 describe('the privacy manifest', () => {
-  const cases = [
-    {
-      name: 'iPhone',
-      directory: phoneDirectory,
-      categories: ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'],
-    },
-    { name: 'Apple Watch', directory: WATCH_DIRECTORY, categories: ['FileTimestamp'] },
-  ];
+  it('declares no tracking, no collected data and the required-reason APIs of both apps', () => {
+    const manifest = readPlist(phoneDirectory, 'PrivacyInfo.xcprivacy');
+    const declaredCategories = manifest.NSPrivacyAccessedAPITypes.map(
+      (api: { NSPrivacyAccessedAPIType: string }) =>
+        api.NSPrivacyAccessedAPIType.replace('NSPrivacyAccessedAPICategory', ''),
+    );
+    const expectedCategories = ['DiskSpace', 'FileTimestamp', 'SystemBootTime', 'UserDefaults'];
+    assert.equal(manifest.NSPrivacyTracking, false);
+    assert.deepEqual(manifest.NSPrivacyCollectedDataTypes, []);
+    assert.deepEqual(declaredCategories.sort(), expectedCategories);
+  });
 
-  for (const { name, directory, categories } of cases) {
-    it(`of the ${name} app declares no tracking, no collected data and its required-reason APIs`, () => {
-      const manifest = readPlist(directory, 'PrivacyInfo.xcprivacy');
-      const declaredCategories = manifest.NSPrivacyAccessedAPITypes.map(
-        (api: { NSPrivacyAccessedAPIType: string }) =>
-          api.NSPrivacyAccessedAPIType.replace('NSPrivacyAccessedAPICategory', ''),
-      );
-      assert.equal(manifest.NSPrivacyTracking, false);
-      assert.deepEqual(manifest.NSPrivacyCollectedDataTypes, []);
-      assert.deepEqual(declaredCategories.sort(), categories);
-    });
-  }
+  // React Native's post-install hook adds the iPhone's manifest to every application target. With a second
+  // one, Xcode fails with "Multiple commands produce PrivacyInfo.xcprivacy".
+  it('has no duplicate in the Apple Watch target', () => {
+    assert.equal(existsSync(path.join(WATCH_DIRECTORY, 'PrivacyInfo.xcprivacy')), false);
+  });
 });
