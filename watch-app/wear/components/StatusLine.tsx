@@ -5,8 +5,9 @@ import { Label } from './Label';
 
 export function StatusLine({ text }: { text: string | null }): ReactElement | null {
   if (text === null) return null;
+  // Unlike View, the native Text ignores aria-live.
   return (
-    <Label size="label" role="status" aria-live="polite" adjustsFontSizeToFit>
+    <Label size="label" role="status" accessibilityLiveRegion="polite" adjustsFontSizeToFit>
       {text}
     </Label>
   );
