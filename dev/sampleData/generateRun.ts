@@ -9,7 +9,7 @@ import type { Random } from './random';
 const COURSE_METRES_PER_SECOND = 3.9;
 const HEIGHT_ABBREVIATIONS = { Small: 'Sml', Medium: 'Med', Intermediate: 'Int', Large: 'Lge' };
 
-interface Occasion {
+interface RunParameters {
   dog: Dog;
   profile: DogProfile;
   /** Null for training. */
@@ -19,7 +19,10 @@ interface Occasion {
   experience: number;
 }
 
-export function generateRun({ dog, profile, show, startedAtMs, experience }: Occasion, random: Random): Run {
+export function generateRun(
+  { dog, profile, show, startedAtMs, experience }: RunParameters,
+  random: Random,
+): Run {
   const lengthM = Math.round(random.drawBetween(160, 185));
   const timeS =
     lengthM / (profile.metresPerSecond * (0.94 + 0.1 * experience) * random.drawBetween(0.95, 1.05));

@@ -42,7 +42,6 @@ export const dogSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-export type Height = (typeof HEIGHTS)[number];
 export type OpeningBalance = z.infer<typeof openingBalanceSchema>;
 export type Dog = z.infer<typeof dogSchema>;
 

@@ -13,7 +13,6 @@ export const entitlementSchema = z.object({
   verifiedAt: timestampSchema,
 });
 
-export type Entitlement = z.infer<typeof entitlementSchema>;
 export type FreeLimit = 'dogs' | 'runs';
 
 export interface Usage {

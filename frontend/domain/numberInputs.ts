@@ -27,7 +27,7 @@ export function parseDecimal(text: string): number {
   return DECIMAL_PATTERN.test(text) ? Math.round(Number(text.replace(',', '.')) * 1e6) / 1e6 : NaN;
 }
 
-export function parseSeconds(text: string): number {
+function parseSeconds(text: string): number {
   const [, minutes, seconds] = MINUTES_PATTERN.exec(text) ?? [];
   if (minutes && seconds) return Number(minutes) * 60 + parseDecimal(seconds);
   return parseDecimal(text.replace(SECONDS_UNIT_PATTERN, ''));

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { RunKind } from '../domain/run';
 
 export type HomeTabParams = {
   Dogs: undefined;
@@ -15,7 +16,7 @@ export type DogTabParams = {
 };
 
 export type RunFormParams =
-  { mode: 'new'; dogId?: string } | { mode: 'timed' } | { mode: 'stored'; runId: string };
+  { mode: 'new'; dogId?: string; kind?: RunKind } | { mode: 'timed' } | { mode: 'stored'; runId: string };
 
 export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;

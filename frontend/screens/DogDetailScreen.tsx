@@ -22,6 +22,15 @@ export function DogDetailScreen({ navigation, route }: StackScreenProps<'DogDeta
   const progress = useAppSelector((state) => selectProgress(state, dogId));
   if (!dog || !progress) return <MissingRecord noun="dog" />;
 
+  /** Show is the tab that opens first, so it says nothing about the kind of run. */
+  function openRunForm(tabName: string | undefined): void {
+    navigation.navigate('RunForm', {
+      mode: 'new',
+      dogId,
+      kind: tabName === 'Training' ? 'training' : undefined,
+    });
+  }
+
   return (
     <Screen>
       <ScreenHeader
@@ -42,7 +51,7 @@ export function DogDetailScreen({ navigation, route }: StackScreenProps<'DogDeta
             {...barProps}
             icons={TAB_ICONS}
             centreLabel="Add run"
-            onCentrePress={() => navigation.navigate('RunForm', { mode: 'new', dogId })}
+            onCentrePress={() => openRunForm(barProps.state.routeNames[barProps.state.index])}
           />
         )}
       >

@@ -3,11 +3,7 @@ import { MissingRecord } from '../components/app/MissingRecord';
 import { RunForm } from '../components/runForm/RunForm';
 import { Screen } from '../components/ui/Screen';
 import { useServices } from '../contexts/ServicesContext';
-import {
-  applyDayDefaults,
-  applyFollowUpDefaults,
-  applyWatchDraftDefaults,
-} from '../domain/forms/runDefaults';
+import { applyDayDefaults, applyFollowUpDefaults, applyKindDefaults } from '../domain/forms/runDefaults';
 import type { RecordContext } from '../domain/logbook';
 import { createBlankRun, createTimedRun } from '../domain/newRun';
 import type { Run } from '../domain/run';
@@ -75,7 +71,8 @@ function getInitialRun(state: RootState, params: RunFormParams, context: RecordC
   switch (params.mode) {
     case 'new': {
       const dogId = params.dogId ?? selectDefaultDog(state)?.id ?? null;
-      return applyDayDefaults({ ...createBlankRun(context), dogId }, runs);
+      const run = { ...createBlankRun(context), dogId };
+      return params.kind ? applyKindDefaults(run, params.kind, runs) : applyDayDefaults(run, runs);
     }
     case 'timed': {
       const timer = selectActiveTimer(state);
@@ -88,7 +85,7 @@ function getInitialRun(state: RootState, params: RunFormParams, context: RecordC
       const run = selectRun(state, params.runId);
       const isUneditedWatchDraft =
         run?.status === 'draft' && run.source === 'watch' && run.updatedAt === run.createdAt;
-      return isUneditedWatchDraft ? applyWatchDraftDefaults(run, runs) : run;
+      return isUneditedWatchDraft ? applyKindDefaults(run, run.kind, runs) : run;
     }
   }
 }

@@ -8,7 +8,7 @@ import { findShowKind } from '../domain/shows';
 import { recordsSaved } from './logSlice';
 import { getUsage, upsertRecords } from './logState';
 import { selectIsUnlocked } from './selectors';
-import { selectEstimatedGrade, selectRunsAtShow, selectShowDefaults } from './showSelectors';
+import { selectEstimatedGrade, selectRunsAtShow } from './showSelectors';
 import type { AppThunk, RootState } from './store';
 
 /** Returns the limit that refused the change, or null if it was saved. */
@@ -28,14 +28,14 @@ export function saveRecords(records: Logbook): SaveThunk {
 // saveDog and saveRun parse first, because a record that fails its schema would not load again.
 
 export function saveDog(dog: Dog): SaveThunk {
-  return saveRecords({ dogs: [dogSchema.parse(markUpdated(dog))], runs: [] });
+  return saveRecords({ dogs: [dogSchema.parse(updateRecord(dog))], runs: [] });
 }
 
 /** A show run with no show kind or grade gets the defaults that the form displayed. */
 export function saveRun(run: Run): SaveThunk {
   return (dispatch, getState) => {
     const validRun = runSchema.parse(run);
-    const runs = run.kind === 'show' ? completeShowRun(getState(), validRun) : [markUpdated(validRun)];
+    const runs = run.kind === 'show' ? completeShowRun(getState(), validRun) : [updateRecord(validRun)];
     return dispatch(saveRecords({ dogs: [], runs }));
   };
 }
@@ -62,9 +62,9 @@ function completeShowRun(state: RootState, run: Run): Run[] {
 }
 
 function applyShowKind(state: RootState, run: Run, showKind: ShowKind | null): Run {
-  return markUpdated({ ...run, showKind, grade: run.grade ?? selectEstimatedGrade(state, run) });
+  return updateRecord(run, { showKind, grade: run.grade ?? selectEstimatedGrade(state, run) });
 }
 
-function markUpdated<Item extends Dog | Run>(record: Item): Item {
-  return { ...record, updatedAt: getNextUpdatedAt(record, Date.now()) };
+function updateRecord<Item extends Dog | Run>(record: Item, changes?: Partial<Item>): Item {
+  return { ...record, ...changes, updatedAt: getNextUpdatedAt(record, Date.now()) };
 }

@@ -138,6 +138,14 @@ test.describe('with a run logged today', () => {
     await expect(phone.getField('Show name')).toHaveValue('Thornwick');
   });
 
+  test('the form opens as training from the Training tab', async ({ phone }) => {
+    await phone.openTab('Training');
+    await phone.tap('Add run');
+    await expect(
+      phone.getByRole('radiogroup', 'Kind of run').getByRole('radio', { checked: true }),
+    ).toHaveText('Training');
+  });
+
   test('a suggested class sets the course type', async ({ phone }) => {
     await phone.tap('Add run');
     await phone.fill({ Class: 'sml' });
@@ -158,4 +166,15 @@ test.describe('with a run logged today', () => {
     await phone.tap('Delete');
     await phone.expectText('No show runs yet');
   });
+});
+
+test('moving a run to another dog takes that dog’s grade', async ({ phone }) => {
+  await phone.launch({
+    dogs: [dog, buildDog({ name: 'Moss', grade: 6 })],
+    runs: [buildRun(dog, { grade: 3 })],
+  });
+  await phone.openDog();
+  await phone.getRunRows().click();
+  await phone.choose('Moss');
+  await expect(phone.getByRole('radio', '6')).toBeChecked();
 });

@@ -49,6 +49,7 @@ export function RunFields({ run, wasLeftTiming }: RunFieldsProps): ReactNode {
           layout="chips"
           options={dogs.map((dog) => dog.id)}
           getLabel={(id) => findShortName(dogs, id)}
+          onChange={(dogId) => setValue('grade', dogId === run.dogId ? run.grade : null)}
         />
       )}
       {dogs.length === 0 && <AddDogButton />}

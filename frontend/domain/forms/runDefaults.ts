@@ -1,25 +1,26 @@
 // What a new run inherits from the same day's earlier runs. The class, SCT and length are never inherited.
 
-import { compareRuns, type Run } from '../run';
+import { DEFAULT_COURSE_TYPES } from '../newRun';
+import { compareRuns, type Run, type RunKind } from '../run';
 
 /** Takes the kind, course type and show of the day's latest confirmed run. */
 export function applyDayDefaults(run: Run, allRuns: readonly Run[]): Run {
   const latestRun = listConfirmedRuns(allRuns, run.date).at(-1);
-  return latestRun ? inheritOccasion(run, latestRun) : run;
+  return latestRun ? inheritFields(run, latestRun) : run;
 }
 
-/** As applyDayDefaults, but keeps the kind that was chosen on the watch. */
-export function applyWatchDraftDefaults(draft: Run, allRuns: readonly Run[]): Run {
-  const latestRun = listConfirmedRuns(allRuns, draft.date).findLast((run) => run.kind === draft.kind);
-  return latestRun ? inheritOccasion(draft, latestRun) : draft;
+/** As applyDayDefaults, for a run whose kind has already been chosen. */
+export function applyKindDefaults(run: Run, kind: RunKind, allRuns: readonly Run[]): Run {
+  const latestRun = listConfirmedRuns(allRuns, run.date).findLast((other) => other.kind === kind);
+  return latestRun ? inheritFields(run, latestRun) : { ...run, kind, courseType: DEFAULT_COURSE_TYPES[kind] };
 }
 
 /** The starting point for "Save and add another". */
 export function applyFollowUpDefaults(run: Run, savedRun: Run): Run {
-  return { ...inheritOccasion(run, savedRun), dogId: savedRun.dogId, date: savedRun.date };
+  return { ...inheritFields(run, savedRun), dogId: savedRun.dogId, date: savedRun.date };
 }
 
-function inheritOccasion(run: Run, { kind, courseType, showName }: Run): Run {
+function inheritFields(run: Run, { kind, courseType, showName }: Run): Run {
   return { ...run, kind, courseType, showName };
 }
 

@@ -16,7 +16,7 @@ export interface ScoredRun {
   score: Score;
 }
 
-export const ALL_RUNS: RunFilter = { kind: 'all', from: null, to: null };
+const ALL_RUNS: RunFilter = { kind: 'all', from: null, to: null };
 
 /** Drafts and NFC runs never count. Keeps the order of `runs`. */
 export function getCountedRuns(runs: readonly Run[], { kind, from, to }: RunFilter = ALL_RUNS): ScoredRun[] {
