@@ -13,7 +13,7 @@ import { browserStorage } from './standIns/browserStorage';
 import { localBilling } from './standIns/localBilling';
 import { WatchPreview } from './watch/WatchPreview';
 import { createWatchSimulator } from './watch/watchSimulator';
-import './workbench.css';
+import './preview.css';
 
 const WIDE_WINDOW_WIDTH = 1000;
 
@@ -28,7 +28,7 @@ const services: Services = {
   createId: () => crypto.randomUUID(),
 };
 
-function Workbench(): ReactNode {
+function Preview(): ReactNode {
   const isWide = useWindowDimensions().width >= WIDE_WINDOW_WIDTH;
   return (
     <>
@@ -41,4 +41,4 @@ function Workbench(): ReactNode {
   );
 }
 
-registerRootComponent(Workbench);
+registerRootComponent(Preview);

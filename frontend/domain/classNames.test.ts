@@ -20,6 +20,7 @@ test.each([
   ['4 Lge Agility G2-4', { lowest: 2, highest: 4 }],
   ['Grade 5 Jumping', { lowest: 5, highest: 5 }],
   ['Combined 6 & 7', { lowest: 6, highest: 7 }],
+  ['Agility 1-3', { lowest: 1, highest: 3 }],
   ['Jumping 2', null],
 ])('reads the grades in %j', (className, expectedRange) => {
   expect(parseGradeRange(className)).toEqual(expectedRange);

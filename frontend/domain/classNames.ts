@@ -17,6 +17,8 @@ const SPECIAL_CLASS_TERMS = [
 const SPECIAL_PATTERN = new RegExp(`\\b(${SPECIAL_CLASS_TERMS.join('|')})\\b|\\(Q\\)`, 'i');
 const GRADES_PATTERN = /\b(?:g|c|gr|grades?|graded|combined) ?([1-7](?: ?(?:[-–&,/+]|to|and) ?g?[1-7])*)\b/i;
 
+const BARE_RANGE_PATTERN = /\b([1-7] ?[-–] ?[1-7])\b/;
+
 export const getClassCategory: (className: string) => ClassCategory = memoize((className: string) => {
   if (CHAMPIONSHIP_PATTERN.test(className)) return 'championship';
   return SPECIAL_PATTERN.test(className) ? 'special' : 'standard';
@@ -24,8 +26,8 @@ export const getClassCategory: (className: string) => ClassCategory = memoize((c
 
 /** Returns null if the name gives no course type, or two. */
 export function inferCourseType(className: string): CourseType | null {
-  const isAgility = /\bagility\b/i.test(className);
-  const isJumping = /\bjumping\b/i.test(className);
+  const isAgility = /\bag(ility)?\b/i.test(className);
+  const isJumping = /\bjump(ing|ers)?\b/i.test(className);
   if (isAgility && isJumping) return null;
   if (isAgility) return 'Agility';
   if (isJumping) return 'Jumping';
@@ -33,6 +35,7 @@ export function inferCourseType(className: string): CourseType | null {
 }
 
 export function parseGradeRange(className: string): { lowest: number; highest: number } | null {
-  const grades = GRADES_PATTERN.exec(className)?.[1]?.match(/\d/g)?.map(Number);
+  const match = GRADES_PATTERN.exec(className) ?? BARE_RANGE_PATTERN.exec(className);
+  const grades = match?.[1]?.match(/\d/g)?.map(Number);
   return grades ? { lowest: Math.min(...grades), highest: Math.max(...grades) } : null;
 }

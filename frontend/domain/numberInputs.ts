@@ -17,8 +17,8 @@ const DECIMAL_PATTERN = /^\+?(\d+[.,]?\d*|[.,]\d+)(E[+-]\d\d)?$/i;
 const SECONDS_UNIT_PATTERN = /\s*(s|secs?|seconds?)\.?$/i;
 const METRES_UNIT_PATTERN = /\s*(m|metres?|meters?)$/i;
 const MINUTES_PATTERN = /^(?:0?0:)?(\d{1,2}):([0-5]\d(?:[.,]\d+)?)$/;
-// (T) is a trophy and (R) a rosette; "=" marks a tie.
-const PLACING_PATTERN = /^=?(\d+)(?:[.,]0{0,2})?\s*(?:st|nd|rd|th)?=?\s*(?:\([TR]\)|place)?$/i;
+// (T) is a trophy and (R) a rosette; "=" marks a tie; "3/45" is third of 45.
+const PLACING_PATTERN = /^=?(\d+)(?:[.,]0{0,2})?\s*(?:st|nd|rd|th)?=?\s*(?:\([TR]\)|place|(?:\/|of) ?\d+)?$/i;
 
 export type NumberInput = z.ZodType<number | null, string>;
 

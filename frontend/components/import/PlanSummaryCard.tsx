@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import countBy from 'lodash/countBy';
+import { useMemo, type ReactNode } from 'react';
 import type { ImportPlan } from '../../domain/csv/importPlan';
+import type { Run } from '../../domain/run';
+import { scoreRun } from '../../domain/scoring';
 import { formatCount, formatInteger } from '../../domain/text';
 import { FigureStrip } from '../ui/FigureStrip';
 import { Notice } from '../ui/Notice';
@@ -8,6 +11,7 @@ import { TitledCard } from '../ui/TitledCard';
 
 export function PlanSummaryCard({ plan }: { plan: ImportPlan }): ReactNode {
   const updateCount = plan.updatedDogs.length + plan.updatedRuns.length;
+  const resultsText = useMemo(() => describeResults(plan.newRuns), [plan]);
   const refusedCount = plan.refusedRows.length;
   return (
     <TitledCard title="Preview" footnote="Nothing changes until you confirm.">
@@ -22,6 +26,7 @@ export function PlanSummaryCard({ plan }: { plan: ImportPlan }): ReactNode {
           },
         ]}
       />
+      {plan.newRuns.length > 0 && <Text>{resultsText}</Text>}
       {plan.newDogs.length > 0 && (
         <Text>
           {formatCount(plan.newDogs.length, 'new dog')}: {plan.newDogs.map((dog) => dog.name).join(', ')}
@@ -33,4 +38,11 @@ export function PlanSummaryCard({ plan }: { plan: ImportPlan }): ReactNode {
       ))}
     </TitledCard>
   );
+}
+
+function describeResults(runs: readonly Run[]): string {
+  return Object.entries(countBy(runs, (run) => scoreRun(run).result))
+    .sort()
+    .map(([result, count]) => `${formatInteger(count)} ${result === 'nfc' ? 'NFC' : result}`)
+    .join(' · ');
 }

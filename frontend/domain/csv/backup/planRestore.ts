@@ -1,5 +1,6 @@
 // Merges a backup into the log by id. The newer edit wins and nothing is deleted.
 
+import intersectionBy from 'lodash/intersectionBy';
 import mapValues from 'lodash/mapValues';
 import type { z } from 'zod';
 import { createPlaceholderDog, dogSchema, type Dog } from '../../dog';
@@ -50,6 +51,10 @@ export async function planRestore(
     );
   }
   if (missingDogIds.size > 0) notices.push('Runs whose dog is missing will go under “Unnamed dog”.');
+
+  for (const { name } of intersectionBy(dogs.added, log.dogs, (dog) => normaliseName(dog.name))) {
+    notices.push(`You already have a dog called ${name}. The backup’s ${name} is added separately.`);
+  }
 
   return {
     newDogs: [...dogs.added, ...Array.from(missingDogIds, createPlaceholderDog)],

@@ -1,7 +1,7 @@
 // Matches a spreadsheet's headings to the fields of a run.
 
 import type { CsvRow } from '../importPlan';
-import { findRunKind } from './wordCells';
+import { findCourseType, findRunKind } from './wordCells';
 
 /** `headings` are lower case, with units and punctuation removed. */
 export const IMPORT_FIELDS = {
@@ -31,15 +31,15 @@ export const IMPORT_FIELDS = {
       'seconds',
     ],
   },
-  faults: { label: 'Faults (total or marks)', headings: ['faults', 'fault', 'flts', 'penalties'] },
+  faults: { label: 'Faults (total or marks)', headings: ['faults', 'fault', 'flts', 'f', 'penalties'] },
   marks: { label: 'Marks', headings: ['marks', 'rundata'] },
   courseFaults: { label: 'Course faults', headings: ['coursefaults', 'obstaclefaults', 'jumpfaults'] },
-  refusals: { label: 'Refusals', headings: ['refusals', 'refusal', 'refs'] },
+  refusals: { label: 'Refusals', headings: ['refusals', 'refusal', 'refs', 'ref', 'r'] },
   timeFaults: { label: 'Time faults', headings: ['timefaults', 'timefault', 'timepenalties', 'tf'] },
   totalFaults: { label: 'Total faults', headings: ['total', 'totalfaults', 'publishedtotal', 'faultstotal'] },
   result: { label: 'Result', headings: ['result', 'results', 'outcome'] },
-  clear: { label: 'Clear (yes or no)', headings: ['clear', 'clearround'] },
-  eliminated: { label: 'Eliminated (yes or no)', headings: ['eliminated', 'elimination', 'elim'] },
+  clear: { label: 'Clear (yes or no)', headings: ['clear', 'clearround', 'cr'] },
+  eliminated: { label: 'Eliminated (yes or no)', headings: ['eliminated', 'elimination', 'elim', 'e'] },
   nfc: { label: 'NFC (yes or no)', headings: ['nfc', 'notforcompetition'] },
   placing: {
     label: 'Place',
@@ -56,7 +56,14 @@ export type RowFields = Partial<Record<ImportField, string>>;
 
 export const IMPORT_FIELD_NAMES = Object.keys(IMPORT_FIELDS) as ImportField[];
 
-const SCORE_FIELDS: ImportField[] = ['faults', 'marks', 'courseFaults', 'totalFaults', 'result', 'clear'];
+export const SCORE_FIELDS: ImportField[] = [
+  'faults',
+  'marks',
+  'courseFaults',
+  'totalFaults',
+  'result',
+  'clear',
+];
 /** Vaguer headings, which are used only when no other column has their field. */
 const FIELDS_BY_SECONDARY_HEADING = new Map<string, ImportField>([
   ['name', 'dog'],
@@ -76,9 +83,10 @@ export function isKnownHeader(heading: string): boolean {
 export function matchColumns(header: readonly string[], rows: readonly CsvRow[]): ColumnMatches {
   const columns = header.map((heading, columnIndex) => {
     const field = findField(heading);
-    // A "Type" column holds either Agility/Jumping or Show/Training.
-    const isShow = (row: CsvRow): boolean => findRunKind(row.cells[columnIndex] ?? '') === 'show';
-    return field === 'courseType' && rows.slice(0, KIND_SAMPLE_ROW_COUNT).some(isShow) ? 'kind' : field;
+    if (field !== 'courseType') return field;
+    return identifyTypeColumn(
+      rows.slice(0, KIND_SAMPLE_ROW_COUNT).map((row) => row.cells[columnIndex]?.trim() ?? ''),
+    );
   });
   header.forEach((heading, columnIndex) => {
     const field = FIELDS_BY_SECONDARY_HEADING.get(normaliseHeading(heading));
@@ -100,6 +108,12 @@ export function findMatchProblem(columns: ColumnMatches): string | null {
     return 'No column is matched to Faults or Result. Match one.';
   }
   return null;
+}
+
+/** A Type or Course column may hold Agility and Jumping, Show and Training, or something else. */
+function identifyTypeColumn(cells: string[]): ImportField | null {
+  if (cells.some((cell) => findRunKind(cell) === 'show')) return 'kind';
+  return cells.some((cell) => findCourseType(cell) !== null) ? 'courseType' : null;
 }
 
 function findField(heading: string): ImportField | null {

@@ -44,6 +44,7 @@ export function readMarks(cell: string): Marks {
     }
     marks.penalties ??= { courseFaults: 0, refusals: 0 };
     if (/^T ?\d/.test(token)) marks.timeFaults = parseDecimal(token.slice(1).trim());
+    else if (/^\d+(\.\d+)?TF?$/.test(token)) marks.timeFaults = parseFloat(token);
     else if (token === '5R') marks.penalties.refusals += 1;
     else if (/^R+$/.test(token)) marks.penalties.refusals += token.length;
     else if (/^[1-3]R$/.test(token)) marks.penalties.refusals += parseInt(token, 10);

@@ -1,16 +1,14 @@
 // Plans the import of a results export or a handler's own spreadsheet.
 
-import countBy from 'lodash/countBy';
 import memoize from 'lodash/memoize';
 import { createBlankDog, type Dog } from '../../dog';
 import type { Logbook, RecordContext } from '../../logbook';
-import type { Run } from '../../run';
-import { scoreRun } from '../../scoring';
 import { formatCount, normaliseName } from '../../text';
 import type { ProgressCallback } from '../batches';
 import { ImportError, quoteCell, readEachRow, type ImportPlan } from '../importPlan';
 import type { CsvTable } from '../readImportFile';
 import { findMatchProblem, matchColumns, type ColumnMatches } from './columns';
+import { rejectDuplicates } from './duplicates';
 import { createRowReader, type ImportedRow, type ImportOptions } from './rowReader';
 
 // More than this means a whole show's results, or a column that is wrongly matched to Dog.
@@ -81,6 +79,9 @@ function listNotices(rows: ImportedRow[], columns: ColumnMatches): string[] {
       `No refusals are listed for ${formatCount(totalOnlyCount, 'faulted run')}. Each 5 is logged as a course fault.`,
     );
   }
+  if (rows.some((row) => row.hasInheritedDate)) {
+    notices.push('Rows with no date take the date and show from above.');
+  }
   const hasFaultParts = columns.includes('refusals') || columns.includes('timeFaults');
   if (hasFaultParts && columns.includes('faults') && !columns.includes('totalFaults')) {
     notices.push(
@@ -109,25 +110,4 @@ function findDogByName(dogs: readonly Dog[], name: string): Dog | undefined {
     throw new ImportError(`Two of your dogs are called ${quoteCell(name)}. Rename one first.`);
   }
   return matches[0];
-}
-
-/** Each logged run cancels one matching row, so two identical eliminations in a file are both imported once. */
-function rejectDuplicates(rows: ImportedRow[], loggedRuns: readonly Run[]): ImportedRow[] {
-  const unmatchedCounts = countBy(
-    loggedRuns.filter((run) => run.status === 'confirmed'),
-    getFingerprint,
-  );
-  return rows.filter(({ run }) => {
-    const fingerprint = getFingerprint(run);
-    const unmatchedCount = unmatchedCounts[fingerprint] ?? 0;
-    if (unmatchedCount > 0) unmatchedCounts[fingerprint] = unmatchedCount - 1;
-    return unmatchedCount === 0;
-  });
-}
-
-/** Only the fields in the results export, so that importing an export of this log adds nothing. */
-function getFingerprint(run: Run): string {
-  const { dogId, date, kind, courseType, sct, timeS, courseFaults, refusals, placing, className } = run;
-  const figures = [sct, timeS, courseFaults, refusals, placing, scoreRun(run).result];
-  return [dogId, date, kind, courseType, ...figures, getNameKey(className ?? '')].join('|');
 }

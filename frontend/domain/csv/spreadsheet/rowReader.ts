@@ -1,7 +1,7 @@
 // Reads one spreadsheet row as a run.
 
 import { toCalendarDate, type CalendarDate } from '../../calendarDate';
-import { inferCourseType, parseGradeRange } from '../../classNames';
+import { parseGradeRange } from '../../classNames';
 import { MAX_DOG_NAME_LENGTH, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../limits';
 import type { RecordContext } from '../../logbook';
 import { createBlankRun } from '../../newRun';
@@ -12,11 +12,11 @@ import { createDateReader } from '../dateCells';
 import { ImportError, quoteCell } from '../importPlan';
 import type { CsvTable } from '../readImportFile';
 import { unescapeFormula } from '../writeCsv';
-import { IMPORT_FIELDS, type ColumnMatches, type ImportField, type RowFields } from './columns';
+import { IMPORT_FIELDS, SCORE_FIELDS, type ColumnMatches, type ImportField, type RowFields } from './columns';
 import { readNumber } from './numberCells';
 import { reconcileScore } from './reconcileScore';
 import { readStatedScore } from './scoreCells';
-import { readCourseType, readRunKind } from './wordCells';
+import { findClassCourseType, readCourseType, readRunKind } from './wordCells';
 
 export const NO_COURSE_TYPE_REASON = 'It has no course type, and its class does not name one.';
 
@@ -37,6 +37,8 @@ export interface ImportedRow {
   run: Run;
   /** True if the row's total could hide refusals among its course faults. */
   hasTotalOnly: boolean;
+  /** True if the date and show came from a row above. */
+  hasInheritedDate: boolean;
 }
 
 export function createRowReader(
@@ -51,10 +53,20 @@ export function createRowReader(
   const fallbackFields: RowFields = {
     date: columns.includes('date') ? undefined : (options.fallbackDate ?? undefined),
     dog: columns.includes('dog') ? undefined : options.fallbackDogName,
+    // With no other evidence, a blank under Clear is an unticked box.
+    clear: SCORE_FIELDS.every((field) => field === 'clear' || !columns.includes(field)) ? 'no' : undefined,
   };
+  let datedFields: RowFields = {};
 
   return (cells) => {
     const fields = toRowFields(cells, columns, fallbackFields);
+    const hasInheritedDate = fields.date === undefined;
+    if (hasInheritedDate) {
+      fields.date = datedFields.date;
+      fields.showName ??= datedFields.showName;
+    } else {
+      datedFields = fields;
+    }
     if (!fields.date) throw new ImportError('It has no date.');
     const date = readDate(fields.date);
     if (date > today) throw new ImportError(`The date ${quoteCell(fields.date)} is in the future.`);
@@ -80,6 +92,7 @@ export function createRowReader(
     return {
       dogName,
       run: Object.assign(createBlankRun(context, date), score, details),
+      hasInheritedDate,
       hasTotalOnly: score.courseFaults > 0 && stated.courseFaults === null && stated.refusals === null,
     };
   };
@@ -111,7 +124,7 @@ function readText(fields: RowFields, field: ImportField, maxLength: number): str
 function readKindAndCourse(fields: RowFields, options: ImportOptions): Pick<Run, 'kind' | 'courseType'> {
   const statedType = fields.courseType
     ? readCourseType(fields.courseType)
-    : inferCourseType(fields.className ?? '');
+    : findClassCourseType(fields.className ?? '');
   const impliedKind = statedType === 'Training' ? 'training' : options.fallbackKind;
   const kind = fields.kind ? readRunKind(fields.kind) : impliedKind;
   const courseType = statedType ?? (kind === 'training' ? 'Training' : options.fallbackCourseType);

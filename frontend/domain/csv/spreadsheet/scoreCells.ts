@@ -27,6 +27,8 @@ const OUTCOME_FIELDS: ImportField[] = [
   'placing',
 ];
 
+const UNPLACED_PATTERN = /^(0|n\/?p|u\/?p|unplaced|not placed|none)$/i;
+
 export interface StatedScore {
   timeS: number | null;
   sct: number | null;
@@ -42,6 +44,8 @@ export interface StatedScore {
 
 export function readStatedScore(rowFields: RowFields): StatedScore {
   const fields = { ...rowFields };
+  if (UNPLACED_PATTERN.test(fields.placing ?? '')) fields.placing = undefined;
+  if (findPlainNumber(fields.sct) === 0) fields.sct = undefined;
   const outcomes = readOutcomeFlags(fields);
   for (const field of OUTCOME_FIELDS) {
     const outcome = /^[a-z]/i.test(fields[field] ?? '') ? findOutcome(fields[field] ?? '') : null;
@@ -92,7 +96,8 @@ function readOutcomeFlags(fields: RowFields): Set<Outcome> {
   const isClear = readYesOrNo(fields.clear, 'Clear');
   if (isClear !== null) outcomes.add(isClear ? 'clear' : 'faulted');
   if (readYesOrNo(fields.eliminated, 'Eliminated')) outcomes.add('eliminated');
-  if (readYesOrNo(fields.nfc, 'NFC')) outcomes.add('nfc');
+  const isNfcClass = fields.result === undefined && /\bnfc\b/i.test(fields.className ?? '');
+  if (readYesOrNo(fields.nfc, 'NFC') ?? isNfcClass) outcomes.add('nfc');
   return outcomes;
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { createTextArbitrary } from '../../../../test/support/arbitraries';
-import { buildDog } from '../../../../test/support/builders';
+import { buildDog, buildRun } from '../../../../test/support/builders';
 import { planTextImport } from '../../../../test/support/importText';
 import { runSchema } from '../../run';
 
@@ -57,6 +57,20 @@ test.each([
     { placing: null, courseFaults: 0 },
   ],
   [{ Result: '3rd' }, { placing: 3 }],
+  [{ Place: '3/45' }, { placing: 3 }],
+  [
+    { Place: 'Unplaced', SCT: '0' },
+    { placing: null, sct: null },
+  ],
+  [
+    { Faults: '', Time: '40', R: '1', E: 'x' },
+    { refusals: 1, eliminated: true },
+  ],
+  [{ Faults: '1.1TF', Time: '41.1' }, { sct: 40 }],
+  [
+    { Class: 'Jump 1-3 (NFC)', Type: 'KC' },
+    { courseType: 'Jumping', nfc: true },
+  ],
   [{ Time: '3.325E+01' }, { timeS: 33.25 }],
   [{ Notes: 'Wet', Comments: 'Fast' }, { notes: 'Wet\nFast' }],
   [{ Venue: 'Elmfield' }, { showName: 'Elmfield' }],
@@ -163,4 +177,25 @@ test('every row becomes either a valid run or a refusal', () => {
       );
     }),
   );
+});
+
+test('a blank under Clear is not a clear round when nothing else gives the score', async () => {
+  const plan = await planTextImport(
+    'Date,Dog,Class,Time,Clear?\n1/1/25,Fern,Agility,35,Y\n1/1/25,Fern,Agility,36,',
+  );
+  expect(plan).toMatchObject({ newRuns: [{ timeS: 35 }], refusedRows: [{ line: 3 }] });
+});
+
+test('a date and show written once apply to the rows below, with a notice', async () => {
+  const plan = await planTextImport(toCsv({ Show: 'Elmfield' }, { Date: '', Show: '' }));
+  expect(plan.newRuns[1]).toMatchObject({ date: '2025-09-14', showName: 'Elmfield' });
+  expect(plan.notices).toEqual([expect.stringContaining('from above')]);
+});
+
+test('recognises a run that was logged without its class', async () => {
+  const dog = buildDog();
+  const log = { dogs: [dog], runs: [buildRun(dog, { date: '2025-09-14', timeS: 35.2 })] };
+  expect((await planTextImport(toCsv({ Time: '35.2' }, { Time: '35.3' }), log)).newRuns).toMatchObject([
+    { timeS: 35.3 },
+  ]);
 });

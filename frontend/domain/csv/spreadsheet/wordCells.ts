@@ -15,11 +15,19 @@ export function readRunKind(cell: string): RunKind {
   return kind;
 }
 
+export function findCourseType(cell: string): CourseType | null {
+  if (/^a$/i.test(cell)) return 'Agility';
+  if (/^(j|jumps)$/i.test(cell)) return 'Jumping';
+  return findClassCourseType(cell);
+}
+
+/** Single letters are left out, because classes can be lettered. */
+export function findClassCourseType(className: string): CourseType | null {
+  return findRunKind(className) === 'training' ? 'Training' : inferCourseType(className);
+}
+
 export function readCourseType(cell: string): CourseType {
-  if (/^(a|ag)$/i.test(cell)) return 'Agility';
-  if (/^(j|jumps?|jumpers)$/i.test(cell)) return 'Jumping';
-  if (findRunKind(cell) === 'training') return 'Training';
-  const courseType = inferCourseType(cell);
+  const courseType = findCourseType(cell);
   if (!courseType) throw new ImportError(`${quoteCell(cell)} is not Agility, Jumping, Special or Training.`);
   return courseType;
 }
@@ -29,5 +37,7 @@ export function readYesOrNo(cell: string | undefined, label: string): boolean | 
   if (cell === undefined) return null;
   if (/^(n|no|false|0)$/i.test(cell)) return false;
   if (/^(y|yes|true|1|✓)$/i.test(cell) || label.toLowerCase().startsWith(cell.toLowerCase())) return true;
+  // Under Clear, a cross could mean either.
+  if (/^x$/i.test(cell) && label !== 'Clear') return true;
   throw new ImportError(`${label} is ${quoteCell(cell)}. Write yes or no.`);
 }
