@@ -15,6 +15,11 @@ export function toUnicodeEscape(codeUnit: string): string {
 
 const integerFormat = new Intl.NumberFormat('en-GB');
 
+const hundredthsFormat = new Intl.NumberFormat('en-GB', {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
 export function formatInteger(value: number): string {
   return integerFormat.format(value);
 }
@@ -34,5 +39,5 @@ export function formatOrdinal(value: number): string {
 
 /** Whole faults have no decimals: "5", "12.50". */
 export function formatFaults(faults: number): string {
-  return Number.isInteger(faults) ? String(faults) : faults.toFixed(2);
+  return Number.isInteger(faults) ? formatInteger(faults) : hundredthsFormat.format(faults);
 }

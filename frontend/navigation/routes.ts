@@ -16,14 +16,16 @@ export type DogTabParams = {
 };
 
 export type RunFormParams =
-  { mode: 'new'; dogId?: string; kind?: RunKind } | { mode: 'timed' } | { mode: 'stored'; runId: string };
+  | { mode: 'new'; dogId?: string; kind?: RunKind }
+  | { mode: 'timed'; kind?: RunKind }
+  | { mode: 'stored'; runId: string };
 
 export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   DogForm: { dogId: string } | undefined;
   DogDetail: { dogId: string; screen?: keyof DogTabParams };
   RunForm: RunFormParams;
-  Timer: { dogId: string } | undefined;
+  Timer: { dogId: string; kind?: RunKind } | undefined;
   Drafts: undefined;
   Progress: { dogId: string };
   OpeningBalance: { dogId: string };

@@ -7,6 +7,8 @@ import { EmptyState } from '../components/ui/EmptyState';
 import { LIST_PROPS, Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
 import { Text } from '../components/ui/Text';
+import { RUN_KIND_LABELS } from '../constants/labels';
+import { formatCalendarDate } from '../domain/calendarDate';
 import { findShortName } from '../domain/dog';
 import type { Run } from '../domain/run';
 import { useAppSelector } from '../hooks/useStore';
@@ -26,7 +28,8 @@ export function DraftsScreen(): ReactNode {
           <RunRow
             run={item}
             title={item.dogId ? findShortName(dogs, item.dogId) : 'Choose a dog'}
-            detail={describeArrival(item)}
+            detail={`${RUN_KIND_LABELS[item.kind]} · ${formatCalendarDate(item.date, 'd MMM')}`}
+            footnote={describeArrival(item)}
           />
         )}
         ListHeaderComponent={

@@ -3,7 +3,7 @@ import { MissingRecord } from '../components/app/MissingRecord';
 import { RunForm } from '../components/runForm/RunForm';
 import { Screen } from '../components/ui/Screen';
 import { useServices } from '../contexts/ServicesContext';
-import { applyDayDefaults, applyFollowUpDefaults, applyKindDefaults } from '../domain/forms/runDefaults';
+import { applyDayDefaults, applyFollowUpDefaults } from '../domain/forms/runDefaults';
 import type { RecordContext } from '../domain/logbook';
 import { createBlankRun, createTimedRun } from '../domain/newRun';
 import type { Run } from '../domain/run';
@@ -71,21 +71,24 @@ function getInitialRun(state: RootState, params: RunFormParams, context: RecordC
   switch (params.mode) {
     case 'new': {
       const dogId = params.dogId ?? selectDefaultDog(state)?.id ?? null;
-      const run = { ...createBlankRun(context), dogId };
-      return params.kind ? applyKindDefaults(run, params.kind, runs) : applyDayDefaults(run, runs);
+      return applyDayDefaults({ ...createBlankRun(context), dogId }, runs, params.kind);
     }
     case 'timed': {
       const timer = selectActiveTimer(state);
       if (!timer) return undefined;
       const timing = { ...timer.stopwatch, timeS: getElapsedSeconds(timer.stopwatch, context.nowMs) };
       const dogId = selectDog(state, timer.dogId)?.id ?? null;
-      return applyDayDefaults({ ...createTimedRun(timing, context), id: timer.runId, dogId }, runs);
+      return applyDayDefaults(
+        { ...createTimedRun(timing, context), id: timer.runId, dogId },
+        runs,
+        params.kind,
+      );
     }
     case 'stored': {
       const run = selectRun(state, params.runId);
       const isUneditedWatchDraft =
         run?.status === 'draft' && run.source === 'watch' && run.updatedAt === run.createdAt;
-      return isUneditedWatchDraft ? applyKindDefaults(run, run.kind, runs) : run;
+      return isUneditedWatchDraft ? applyDayDefaults(run, runs, run.kind) : run;
     }
   }
 }

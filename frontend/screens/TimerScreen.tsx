@@ -7,7 +7,6 @@ import { EliminationPrompt } from '../components/timer/EliminationPrompt';
 import { MarkControls } from '../components/timer/MarkControls';
 import { TimerButton } from '../components/timer/TimerButton';
 import { DIAL_SIZE, TimerDial } from '../components/timer/TimerDial';
-import { isDoubleTap } from '../components/ui/doubleTap';
 import { Row } from '../components/ui/Layout';
 import { Screen } from '../components/ui/Screen';
 import { ScreenHeader } from '../components/ui/ScreenHeader';
@@ -54,11 +53,12 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
     device.playHaptic('undo');
   }
 
-  function stopRun({ startedAtMs, marks }: Stopwatch): void {
-    if (marks.length === 0 && isDoubleTap(startedAtMs)) return;
+  function stopRun(): void {
     dispatch(timerStopped(Date.now()));
     device.playHaptic('stop');
-    guard.leaveWithoutPrompt(() => navigation.replace('RunForm', { mode: 'timed' }));
+    guard.leaveWithoutPrompt(() =>
+      navigation.replace('RunForm', { mode: 'timed', kind: route.params?.kind }),
+    );
   }
 
   return (
@@ -84,10 +84,11 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
         </TopArea>
         <MarkControls stopwatch={stopwatch} onMark={recordMark} onUndo={undoMark} />
         <Row>
+          {/* Separate keys make Stop a new control, so that a double tap on Start does not reach it. */}
           {stopwatch ? (
-            <TimerButton label="Stop" color="coral" onPress={() => stopRun(stopwatch)} />
+            <TimerButton key="stop" label="Stop" color="coral" onPress={stopRun} />
           ) : (
-            <TimerButton label="Start" color="accent" onPress={startRun} />
+            <TimerButton key="start" label="Start" color="accent" onPress={startRun} />
           )}
         </Row>
       </Body>

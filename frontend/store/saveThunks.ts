@@ -40,6 +40,14 @@ export function saveRun(run: Run): SaveThunk {
   };
 }
 
+export function moveUpGrade(dog: Dog, runsToRegrade: readonly Run[]): SaveThunk {
+  const changes = { grade: dog.grade + 1 };
+  return saveRecords({
+    dogs: [updateRecord(dog, changes)],
+    runs: runsToRegrade.map((run) => updateRecord(run, changes)),
+  });
+}
+
 /** Sets `showKind` on each run at `run`'s show that has none. `grade` fills in for `run`'s dog only. */
 export function classifyShow(run: Run, showKind: ShowKind, grade: number | null): AppThunk {
   return (dispatch, getState) => {

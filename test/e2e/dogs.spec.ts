@@ -74,3 +74,19 @@ test('scrolling reaches the oldest run of a long list', async ({ phone, page }) 
     await expect(phone.getButton(/, 1 Jan 2025/)).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [100] });
 });
+
+test('a double tap on "Delete dog" does not confirm the deletion', async ({ phone }) => {
+  await phone.launch({ dogs: [dog] });
+  await phone.openDog();
+  await phone.tap('Edit dog');
+  await phone.doubleTap('Delete dog');
+  await expect(phone.getByRole('dialog', 'Delete Fern?')).toBeVisible();
+});
+
+test('a double tap on "Add run" does not save a blank run', async ({ phone }) => {
+  await phone.launch({ dogs: [dog] });
+  await phone.openDog();
+  await phone.doubleTap('Add run');
+  await phone.tap('Back');
+  await phone.expectText('No show runs yet');
+});

@@ -47,7 +47,7 @@ test.describe('a dog that has won out', () => {
     await phone.launch({ dogs: [dog], runs: [buildWin(dog), buildWin(dog), buildWin(dog)] });
     await phone.openDog();
     await phone.expectText('Won out');
-    await phone.getRunRows().first().click();
+    await phone.press(phone.getRunRows().first());
   });
 
   test('progress: editing a winning run takes the win back', async ({ phone }) => {
@@ -102,4 +102,14 @@ test.describe('show days', () => {
     await phone.getByRole('searchbox').fill('thorn cafe');
     await expect(phone.getRunRows()).toHaveText([/14 Jun 2025/]);
   });
+});
+
+test('progress: a late change of grade keeps the wins since the move was due', async ({ phone }) => {
+  const laterWin = buildWin(dog, { date: '2025-09-01', className: 'Agility G4' });
+  await phone.launch({ dogs: [dog], runs: [buildWin(dog), buildWin(dog), buildWin(dog), laterWin] });
+  await phone.openDog();
+  await phone.openProgress();
+  await phone.tap('Change to Grade 4');
+  await phone.tap('Change grade');
+  await phone.expectText('Three more wins to Grade 5');
 });

@@ -64,10 +64,9 @@ test.describe('a new run', () => {
   });
 
   for (const label of ['Save', 'Save and add another']) {
-    test(`a double tap on "${label}" makes one run`, async ({ phone, page }) => {
-      await page.clock.setFixedTime(Date.now());
+    test(`a double tap on "${label}" makes one run`, async ({ phone }) => {
       await phone.fill({ 'Run time (s)': '35' });
-      await phone.getButton(label).dblclick({ delay: 40 });
+      await phone.doubleTap(label);
       await phone.restart();
       await phone.expectFigures({ Runs: '1' });
     });
@@ -154,14 +153,14 @@ test.describe('with a run logged today', () => {
   });
 
   test('its hand time can be replaced', async ({ phone }) => {
-    await phone.getRunRows().click();
+    await phone.press(phone.getRunRows());
     await phone.fill({ 'Run time (s)': '35.876' });
     await phone.tap('Save');
     await expect(phone.getRunRows()).toHaveText([/35\.88 s/]);
   });
 
   test('it can be deleted', async ({ phone }) => {
-    await phone.getRunRows().click();
+    await phone.press(phone.getRunRows());
     await phone.tap('Delete run');
     await phone.tap('Delete');
     await phone.expectText('No show runs yet');
@@ -174,7 +173,7 @@ test('moving a run to another dog takes that dog’s grade', async ({ phone }) =
     runs: [buildRun(dog, { grade: 3 })],
   });
   await phone.openDog();
-  await phone.getRunRows().click();
+  await phone.press(phone.getRunRows());
   await phone.choose('Moss');
   await expect(phone.getByRole('radio', '6')).toBeChecked();
 });

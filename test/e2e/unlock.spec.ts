@@ -39,7 +39,7 @@ test('a 21st run can be kept as a draft', async ({ phone }) => {
   await phone.tap('Save');
   await phone.tap('Keep as a draft');
   await phone.tap('1 draft waiting');
-  await phone.getRunRows().click();
+  await phone.press(phone.getRunRows());
   await expect(phone.getField('Notes')).toHaveValue('Best run yet');
 });
 

@@ -1,14 +1,18 @@
 // Drives the phone app by role and label, as a handler or a screen reader would.
 
 import { readFile } from 'node:fs/promises';
-import { expect, test as baseTest, type Page } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
+import { expect, test as baseTest, type Locator, type Page } from '@playwright/test';
 import { toStorageEntries } from '../../dev/sampleData/toStorageEntries';
 import { getSwitchKey, type SwitchName } from '../../dev/standIns/switches';
+import { DOUBLE_TAP_RADIUS, DOUBLE_TAP_WINDOW_MS } from '../../frontend/components/ui/doubleTap';
 import type { Logbook } from '../../frontend/domain/logbook';
 
 type Name = string | RegExp;
 
 export class Phone {
+  private previousTap = { x: 0, y: 0, timeMs: 0 };
+
   constructor(readonly page: Page) {}
 
   /** Starts the app on a phone that already holds `dogs` and `runs`. */
@@ -59,20 +63,46 @@ export class Phone {
     return this.getButton(/, (Clear|[\d.]+ faults|Eliminated|NFC)\b/);
   }
 
+  /** Pauses between taps at one position, which the app would otherwise take for a double tap. */
+  async press(control: Locator) {
+    await control.hover();
+    const box = (await control.boundingBox())!;
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    if (Math.hypot(x - this.previousTap.x, y - this.previousTap.y) < 2 * DOUBLE_TAP_RADIUS) {
+      await setTimeout(Math.max(0, this.previousTap.timeMs + DOUBLE_TAP_WINDOW_MS + 100 - Date.now()));
+    }
+    await control.click();
+    this.previousTap = { x, y, timeMs: Date.now() };
+  }
+
+  /** The second tap lands on whatever is then under the finger. */
+  async doubleTap(name: Name) {
+    // A paused clock keeps both taps inside the window on a slow machine.
+    await this.getButton(name).hover();
+    await this.page.clock.pauseAt(Date.now() + 60_000);
+    for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+      await this.page.mouse.down();
+      await this.page.mouse.up();
+      await this.page.clock.runFor(250);
+    }
+    await this.page.clock.resume();
+    await this.page.clock.runFor(DOUBLE_TAP_WINDOW_MS);
+  }
+
   async tap(name: Name) {
-    await this.getButton(name).click();
+    await this.press(this.getButton(name));
   }
 
   async choose(name: Name) {
-    await this.getByRole('radio', name).click();
+    await this.press(this.getByRole('radio', name));
   }
 
   async toggle(name: string) {
-    await this.getByRole('switch', name).click();
+    await this.press(this.getByRole('switch', name));
   }
 
   async openTab(name: string) {
-    await this.getByRole('tab', name).click();
+    await this.press(this.getByRole('tab', name));
   }
 
   async fill(values: Record<string, string>) {

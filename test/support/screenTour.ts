@@ -66,7 +66,7 @@ export async function tourFullApp(phone: Phone, visit: Visit) {
 
 async function tourDog(phone: Phone, visit: Visit) {
   await visit('show_days');
-  await phone.getRunRows().first().click();
+  await phone.press(phone.getRunRows().first());
   await visit('edit_run');
   await phone.tap('Delete run');
   await visit('delete_run');

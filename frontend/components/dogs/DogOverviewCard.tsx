@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { RUN_KIND_LABELS } from '../../constants/labels';
 import { getToday } from '../../domain/calendarDate';
 import type { Dog } from '../../domain/dog';
 import type { Progress } from '../../domain/progress/progress';
 import { describeGradeProgress } from '../../domain/progress/progressText';
-import type { Run } from '../../domain/run';
+import type { Run, RunKind } from '../../domain/run';
 import { ActionRow } from '../ui/ActionRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -15,16 +16,16 @@ interface DogOverviewCardProps {
   dog: Dog;
   progress: Progress;
   runs: readonly Run[];
-  runsLabel: string;
+  kind: RunKind;
 }
 
 /** The top of Dog Detail. */
-export function DogOverviewCard({ dog, progress, runs, runsLabel }: DogOverviewCardProps): ReactNode {
+export function DogOverviewCard({ dog, progress, runs, kind }: DogOverviewCardProps): ReactNode {
   const navigation = useNavigation();
   const params = { dogId: dog.id };
   return (
     <Card>
-      <DogSummary dog={dog} runs={runs} runsLabel={runsLabel} />
+      <DogSummary dog={dog} runs={runs} runsLabel={`${RUN_KIND_LABELS[kind]} runs`} />
       <Column>
         <ActionRow
           icon="ribbon-outline"
@@ -45,7 +46,7 @@ export function DogOverviewCard({ dog, progress, runs, runsLabel }: DogOverviewC
               label="Timer"
               icon="stopwatch-outline"
               variant="secondary"
-              onPress={() => navigation.navigate('Timer', params)}
+              onPress={() => navigation.navigate('Timer', kind === 'training' ? { ...params, kind } : params)}
             />
           </Fill>
         </Row>

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { formatCalendarDate, getToday } from '../../domain/calendarDate';
 import type { Dog } from '../../domain/dog';
-import { canMoveUpOnPoints, type GradeProgress } from '../../domain/progress/progress';
+import { canMoveUpOnPoints, findRunsToRegrade, type GradeProgress } from '../../domain/progress/progress';
 import { describeGradeProgress } from '../../domain/progress/progressText';
 import { GRADE_HOLD_DAYS } from '../../domain/progress/scheme';
-import { useAppDispatch } from '../../hooks/useStore';
-import { saveDog } from '../../store/saveThunks';
+import { formatCount } from '../../domain/text';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { moveUpGrade } from '../../store/saveThunks';
+import { selectDogRuns } from '../../store/selectors';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { TitledCard } from '../ui/TitledCard';
 import { TallyBars } from './TallyBars';
@@ -16,6 +18,12 @@ export function GradeCards({ dog, grade }: { dog: Dog; grade: GradeProgress }): 
   const today = getToday();
   const { winTarget, pointsTarget, hasWonOut, movesUpOn } = grade;
   const nextGrade = dog.grade + 1;
+  const runs = useAppSelector((state) => selectDogRuns(state, dog.id));
+  const runsToRegrade = findRunsToRegrade(dog, runs, grade);
+  const regradeClause =
+    runsToRegrade.length > 0
+      ? `, and ${formatCount(runsToRegrade.length, 'run')} since the move was due,`
+      : '';
   const earlyWarning =
     movesUpOn && movesUpOn > today ? `The move is not due until ${formatCalendarDate(movesUpOn)}. ` : '';
   const winsFootnote = hasWonOut
@@ -26,11 +34,11 @@ export function GradeCards({ dog, grade }: { dog: Dog; grade: GradeProgress }): 
     <ConfirmButton
       label={`Change to Grade ${nextGrade}`}
       title={`Change to Grade ${nextGrade}?`}
-      message={`${earlyWarning}New runs will be logged at Grade ${nextGrade}. Earlier runs keep their grade.`}
+      message={`${earlyWarning}New runs${regradeClause} will be logged at Grade ${nextGrade}. Earlier runs keep their grade.`}
       confirmLabel="Change grade"
       cancelLabel="Not yet"
       isDestructive={false}
-      onConfirm={() => dispatch(saveDog({ ...dog, grade: nextGrade }))}
+      onConfirm={() => dispatch(moveUpGrade(dog, runsToRegrade))}
     />
   );
 

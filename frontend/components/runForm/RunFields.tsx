@@ -3,11 +3,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { RUN_KIND_LABELS } from '../../constants/labels';
 import { inferCourseType } from '../../domain/classNames';
 import { findShortName } from '../../domain/dog';
+import { applyDayDefaults } from '../../domain/forms/runDefaults';
 import { canBePlaced, hasNameFields, type RunFormValues } from '../../domain/forms/runForm';
 import { DEFAULT_COURSE_TYPES } from '../../domain/newRun';
 import { COURSE_TYPES, RUN_KINDS, type Run, type RunKind } from '../../domain/run';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectDogs } from '../../store/selectors';
+import { selectLogbook } from '../../store/selectors';
 import { AddDogButton } from '../dogs/AddDogButton';
 import { ChoiceField } from '../form/ChoiceField';
 import { DateField } from '../form/DateField';
@@ -27,12 +28,20 @@ interface RunFieldsProps {
 export function RunFields({ run, wasLeftTiming }: RunFieldsProps): ReactNode {
   const { control, getValues, setValue } = useFormContext<RunFormValues>();
   const [kind, eliminated, nfc] = useWatch({ control, name: ['kind', 'eliminated', 'nfc'] });
-  const dogs = useAppSelector(selectDogs).filter((dog) => !dog.archived || dog.id === run.dogId);
+  const log = useAppSelector(selectLogbook);
+  const areAllArchived = log.dogs.every((dog) => dog.archived);
+  const dogs = log.dogs.filter((dog) => !dog.archived || dog.id === run.dogId || areAllArchived);
   const needsDogChoice = dogs.length !== 1 || run.dogId === null;
 
-  function matchCourseToKind(newKind: RunKind): void {
+  function applyKindDefaults(newKind: RunKind): void {
+    if (newKind === kind) return;
     const isDefaultCourse = getValues('courseType') === DEFAULT_COURSE_TYPES[kind];
-    if (run.status === 'draft' && isDefaultCourse) setValue('courseType', DEFAULT_COURSE_TYPES[newKind]);
+    const defaults = applyDayDefaults({ ...run, date: getValues('date') }, log.runs, newKind);
+    // A saved Agility run stays Agility as training, but a show run is never on a Training course.
+    if (isDefaultCourse && (run.status === 'draft' || newKind === 'show')) {
+      setValue('courseType', defaults.courseType);
+    }
+    if (getValues('showName') === '') setValue('showName', defaults.showName ?? '');
   }
 
   function matchCourseToClass(className: string): void {
@@ -59,7 +68,7 @@ export function RunFields({ run, wasLeftTiming }: RunFieldsProps): ReactNode {
         layout="segments"
         options={RUN_KINDS}
         getLabel={(option) => RUN_KIND_LABELS[option]}
-        onChange={matchCourseToKind}
+        onChange={applyKindDefaults}
       />
       <TimeFields wasLeftTiming={wasLeftTiming} />
       <FaultFields run={run} />

@@ -25,7 +25,6 @@ import { UnsavedChangesSheet } from '../form/UnsavedChangesSheet';
 import { describeResult } from '../runs/runText';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/ConfirmButton';
-import { isDoubleTap } from '../ui/doubleTap';
 import { Fill, Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { LiveScore } from './LiveScore';
@@ -56,11 +55,9 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
   });
   const { isDirty, errors, submitCount } = form.formState;
   const guard = useLeaveGuard(isDirty || mode === 'timed');
-  const finish = (savedRun: Run | null): void => guard.leaveWithoutPrompt(() => onFinish(savedRun));
+  const closeForm = (savedRun: Run | null): void => guard.leaveWithoutPrompt(() => onFinish(savedRun));
 
   function submitRun(onSaved: (savedRun: Run) => void): void {
-    // The second tap of a double tap on "Save and add another" lands on the new, empty form.
-    if (previousRun && !isDirty && isDoubleTap(run.createdAt)) return;
     void form.handleSubmit((fields) => {
       const confirmedRun = applyRunForm(run, fields, createId);
       trySave(saveRun(confirmedRun), {
@@ -70,7 +67,7 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
         },
         onKeepAsDraft() {
           dispatch(saveRun({ ...confirmedRun, status: 'draft' }));
-          finish(null);
+          closeForm(null);
         },
       });
     }, scrollToDogError)();
@@ -83,7 +80,7 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
 
   function deleteRun(): void {
     dispatch(runDeleted(run.id));
-    finish(null);
+    closeForm(null);
   }
 
   const removal =
@@ -98,7 +95,7 @@ export function RunForm({ run, mode, previousRun, onFinish, onAddAnother }: RunF
           <Button label="Save and add another" variant="secondary" onPress={() => submitRun(onAddAnother)} />
         )}
         <Fill>
-          <Button label="Save" onPress={() => submitRun(finish)} />
+          <Button label="Save" onPress={() => submitRun(closeForm)} />
         </Fill>
       </Row>
     </>

@@ -37,11 +37,11 @@ export function ShowRunList({ dog, runs, progress }: RunListProps): ReactNode {
       onEndReached={loadMore}
       stickySectionHeadersEnabled={false}
       renderScrollComponent={renderKeyboardAwareScroll}
-      renderSectionHeader={({ section }) => <ShowDayHeader dog={dog} day={section.day} />}
+      renderSectionHeader={({ section }) => <ShowDayHeader dog={dog} day={section.day} dogRuns={runs} />}
       renderItem={({ item }) => <RunRow run={item} footnote={describeEarnings(item, dog, progress)} />}
       ListHeaderComponent={
         <Column $gap="md">
-          <DogOverviewCard dog={dog} progress={progress} runs={showRuns} runsLabel="Show runs" />
+          <DogOverviewCard dog={dog} progress={progress} runs={showRuns} kind="show" />
           {showRuns.length > 0 && (
             <TextBox
               role="searchbox"

@@ -28,7 +28,7 @@ export function TrainingRunList({ dog, runs, progress }: RunListProps): ReactNod
       onEndReached={loadMore}
       renderItem={({ item }) => <RunRow run={item} />}
       ListHeaderComponent={
-        <DogOverviewCard dog={dog} progress={progress} runs={trainingRuns} runsLabel="Training runs" />
+        <DogOverviewCard dog={dog} progress={progress} runs={trainingRuns} kind="training" />
       }
       ListHeaderComponentStyle={{ marginBottom: spacing.md }}
       ListEmptyComponent={

@@ -39,7 +39,7 @@ export function FaultSourcesCard({
         bars={FAULT_SOURCES.map((source) => ({
           label: FAULT_SOURCE_LABELS[source],
           shortLabel: SHORT_LABELS[source],
-          detail: totals[source].points > 0 ? `${formatFaults(totals[source].points)} faults` : undefined,
+          detail: totals[source].points > 0 ? `${formatFaults(totals[source].points)}\nfaults` : undefined,
           value: totals[source].runCount,
           valueText: formatInteger(totals[source].runCount),
           color: totals[source].runCount === maxRunCount ? 'coral' : 'accent',

@@ -24,7 +24,7 @@ import { TitledCard } from '../ui/TitledCard';
 const MAX_POINT_COUNT = 30;
 
 const METRIC_TEXTS: Record<PaceMetric, { label: string; axisTitle: string; key: string; needs: string }> = {
-  time: { label: 'Time', axisTitle: 'Seconds', key: 'Red dashes are the SCT.', needs: 'a time' },
+  time: { label: 'Time', axisTitle: 'Seconds', key: 'Lower is faster.', needs: 'a time' },
   speed: {
     label: 'Speed',
     axisTitle: 'Metres per second',
@@ -83,6 +83,7 @@ export function PaceCard({ runs }: { runs: readonly ScoredRun[] }): ReactNode {
           />
           <Text variant="detail">
             {key} Filled dots are clears.
+            {metric === 'time' && points.some(({ run }) => run.sct !== null) && ' Red dashes are the SCT.'}
             {points.length < allPoints.length && ` Drawing ${points.length} of ${runsText}.`}
           </Text>
           <Pager

@@ -26,7 +26,7 @@ export function ActionRow({
 }: ActionRowProps): ReactNode {
   const label = [title, detail, isLocked && 'needs the unlock'].filter(Boolean).join(', ');
   return (
-    <Surface aria-label={label} disabled={disabled} onPress={() => onPress()}>
+    <Surface aria-label={label} disabled={disabled} onPress={onPress}>
       <Icon name={icon} color="accent" />
       <Fill>
         <Text variant="strong">{title}</Text>

@@ -24,7 +24,7 @@ interface ButtonProps {
 export function Button({ label, onPress, variant = 'primary', icon, disabled }: ButtonProps): ReactNode {
   const { background, color } = VARIANTS[variant];
   return (
-    <Surface onPress={() => onPress()} disabled={disabled} aria-label={label} $background={background}>
+    <Surface onPress={onPress} disabled={disabled} aria-label={label} $background={background}>
       {icon && <Icon name={icon} color={color} size={20} />}
       <Label variant="strong" color={color} align="center" isCompact>
         {label}

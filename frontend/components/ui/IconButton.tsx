@@ -14,7 +14,7 @@ interface IconButtonProps {
 
 export function IconButton({ icon, label, onPress, isTinted = false, disabled }: IconButtonProps): ReactNode {
   return (
-    <Circle aria-label={label} onPress={() => onPress()} disabled={disabled} $isTinted={isTinted}>
+    <Circle aria-label={label} onPress={onPress} disabled={disabled} $isTinted={isTinted}>
       <Icon name={icon} color={isTinted ? 'accent' : 'text'} size={24} />
     </Circle>
   );

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
 import { colors, radii, spacing, touchTargets } from '../../theme/tokens';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DRAG_DISTANCE = 80;
@@ -46,7 +47,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       onRequestClose={onClose}
     >
       <Scrim style={{ paddingTop: insets.top }}>
-        <Backdrop role="button" aria-label="Close" onPress={onClose} />
+        <Backdrop aria-label="Close" onPress={onClose} />
         <Panel style={slideStyle} onAccessibilityEscape={onClose}>
           <GestureDetector gesture={dragGesture}>
             <TitleArea collapsable={false}>
@@ -78,7 +79,7 @@ const Scrim = styled(GestureHandlerRootView)`
   background-color: ${colors.scrim};
 `;
 
-const Backdrop = styled.Pressable`
+const Backdrop = styled(Touchable)`
   flex-grow: 1;
   min-height: ${touchTargets.standard}px;
 `;

@@ -3,16 +3,11 @@
 import { DEFAULT_COURSE_TYPES } from '../newRun';
 import { compareRuns, type Run, type RunKind } from '../run';
 
-/** Takes the kind, course type and show of the day's latest confirmed run. */
-export function applyDayDefaults(run: Run, allRuns: readonly Run[]): Run {
-  const latestRun = listConfirmedRuns(allRuns, run.date).at(-1);
-  return latestRun ? inheritFields(run, latestRun) : run;
-}
-
-/** As applyDayDefaults, for a run whose kind has already been chosen. */
-export function applyKindDefaults(run: Run, kind: RunKind, allRuns: readonly Run[]): Run {
-  const latestRun = listConfirmedRuns(allRuns, run.date).findLast((other) => other.kind === kind);
-  return latestRun ? inheritFields(run, latestRun) : { ...run, kind, courseType: DEFAULT_COURSE_TYPES[kind] };
+/** Takes the kind, course type and show of the day's latest confirmed run, of `kind` if that is given. */
+export function applyDayDefaults(run: Run, allRuns: readonly Run[], kind?: RunKind): Run {
+  const latestRun = listConfirmedRuns(allRuns, run.date).findLast((other) => !kind || other.kind === kind);
+  if (latestRun) return inheritFields(run, latestRun);
+  return kind ? { ...run, kind, courseType: DEFAULT_COURSE_TYPES[kind] } : run;
 }
 
 /** The starting point for "Save and add another". */

@@ -1,6 +1,7 @@
 // Replays a dog's runs against the scheme. Nothing here is stored, so editing a run corrects its progress.
 
 import { addCalendarDays, type CalendarDate } from '../calendarDate';
+import { parseGradeRange } from '../classNames';
 import type { Dog } from '../dog';
 import type { Run } from '../run';
 import { findExclusion } from './eligibility';
@@ -89,6 +90,17 @@ export function computeProgress(dog: Dog, runs: readonly Run[]): Progress {
 
 export function canMoveUpOnPoints({ points, pointsTarget }: GradeProgress): boolean {
   return pointsTarget !== null && isTargetMet(points, pointsTarget);
+}
+
+/** Runs logged at the old grade after the move was due, unless their class stops at that grade. */
+export function findRunsToRegrade(dog: Dog, runs: readonly Run[], { movesUpOn }: GradeProgress): Run[] {
+  if (movesUpOn === null) return [];
+  return runs.filter(
+    (run) =>
+      run.date >= movesUpOn &&
+      run.grade === dog.grade &&
+      parseGradeRange(run.className ?? '')?.highest !== dog.grade,
+  );
 }
 
 function createGradeProgress(dog: Dog, grade: number): GradeProgress {
