@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
@@ -21,9 +22,10 @@ export function Field({ label, hint, error, children }: PropsWithChildren<FieldP
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text variant="control" color="coral" role="alert" aria-live="polite">
+    <Text variant="control" color="coral" role="alert">
       {message}
     </Text>
   );

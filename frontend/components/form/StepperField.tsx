@@ -79,5 +79,5 @@ export function StepperField({
 }
 
 const CountBox = styled(NumberBox)`
-  width: 64px;
+  width: 68px;
 `;

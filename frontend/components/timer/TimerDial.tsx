@@ -5,6 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { MAX_TIME_S } from '../../domain/limits';
 import { getElapsedSeconds, type Stopwatch } from '../../domain/stopwatch';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, elevations, fonts, fontSizes, radii } from '../../theme/tokens';
 import { Text } from '../ui/Text';
 
@@ -33,6 +34,7 @@ interface TimerDialProps {
 }
 
 export function TimerDial({ stopwatch, size, caption }: TimerDialProps): ReactNode {
+  useAnnouncement(caption);
   return (
     <Disc style={[elevations.high, { width: size, height: size }]}>
       <Svg
@@ -47,7 +49,7 @@ export function TimerDial({ stopwatch, size, caption }: TimerDialProps): ReactNo
       </Svg>
       <ElapsedDigits stopwatch={stopwatch} fontSize={(fontSizes.timer * size) / DIAL_SIZE} />
       {size >= MIN_SIZE_FOR_CAPTION && (
-        <Text variant="control" color="secondaryText" aria-live="polite" isCompact>
+        <Text variant="control" color="secondaryText" isCompact>
           {caption}
         </Text>
       )}

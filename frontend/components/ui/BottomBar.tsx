@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 import { colors, elevations, spacing } from '../../theme/tokens';
 import { Badge } from './Badge';
@@ -8,6 +9,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const CENTRE_BUTTON_RISE = 18;
+// iOS has no accessibility trait for the tab role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** By route name: the icon when selected, then when not. */
 export type TabIcons = Record<string, [IconName, IconName]>;
@@ -34,7 +37,7 @@ export function BottomBar({
     return (
       <Item
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={route.name}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(route.name, route.params)}

@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii } from '../../theme/tokens';
 import { tones, type Tone } from '../../theme/tones';
 import { Icon, type IconName } from './Icon';
@@ -22,9 +22,7 @@ interface NoticeProps {
 /** An inline message, which a screen reader announces when it appears. */
 export function Notice({ message, kind = 'info' }: NoticeProps): ReactNode {
   const { tone, icon } = KINDS[kind];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <Surface role={kind === 'error' ? 'alert' : 'status'} $tone={tone}>
       <Icon name={icon} color={tones[tone].color} />

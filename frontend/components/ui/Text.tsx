@@ -61,6 +61,7 @@ export function Text({
   );
 }
 
+// iOS does not scale a fixed line height to fit, and can then shrink the text to its minimum size.
 const StyledText = styled.Text<{
   $variant: TextVariant;
   $color: ColorName;
@@ -69,7 +70,7 @@ const StyledText = styled.Text<{
 }>`
   font-family: ${({ $variant }) => VARIANTS[$variant].font};
   font-size: ${({ $variant }) => VARIANTS[$variant].size}px;
-  line-height: ${({ $variant }) => VARIANTS[$variant].size + 6}px;
+  ${({ $variant, adjustsFontSizeToFit }) => !adjustsFontSizeToFit && `line-height: ${VARIANTS[$variant].size + 6}px;`}
   color: ${({ $color }) => colors[$color]};
   text-align: ${({ $align }) => $align};
   max-width: 100%;
