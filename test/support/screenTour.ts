@@ -2,6 +2,7 @@
 
 import { generateLog } from '../../dev/sampleData/generateLog';
 import { SAMPLE_SEASON } from '../../dev/sampleData/profiles';
+import { getToday } from '../../frontend/domain/calendarDate';
 import { buildRun } from './builders';
 import type { Phone } from './phone';
 
@@ -21,6 +22,7 @@ export function createTourLog() {
     source: 'watch',
     timeS: 36.24,
     courseFaults: 5,
+    date: getToday(),
     createdAt: Date.now(),
   });
   return { dogs, runs: [...runs, draft], isUnlocked: true };

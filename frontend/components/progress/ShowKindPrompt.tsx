@@ -35,7 +35,7 @@ export function ShowKindPrompt({ run }: { run: Run }): ReactNode {
       )}
       <ChoiceGroup
         label="Kind of show"
-        layout="segments"
+        layout="chips"
         options={SHOW_KINDS}
         getLabel={(showKind) => SHOW_KIND_LABELS[showKind]}
         value={null}

@@ -25,7 +25,8 @@ export function ShowFields(): ReactNode {
       <ChoiceField
         name="showKind"
         label="Kind of show"
-        layout="segments"
+        layout="tiles"
+        columnCount={3}
         options={SHOW_KINDS}
         getLabel={(option) => SHOW_KIND_LABELS[option]}
         fallbackValue={defaults.showKind}
