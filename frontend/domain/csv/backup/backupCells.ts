@@ -4,8 +4,8 @@ import { toUnicodeEscape } from '../../text';
 import { unescapeFormula } from '../writeCsv';
 import type { CellType } from './backupFormat';
 
-// What would not survive the import's checks: control characters except \n, U+FFFD and lone surrogates.
-const UNSAFE_CHARACTER_PATTERN = /[\\\0-\t\v-\x1f\ufffd\ud800-\udfff]/gu;
+// What would not survive the import: control characters except \n, U+FFFD, lone surrogates and outer spaces.
+const UNSAFE_CHARACTER_PATTERN = /[\\\0-\t\v-\x1f\ufffd\ud800-\udfff]|^\s|\s$/gu;
 const UNICODE_ESCAPE_PATTERN = /\\u([0-9a-f]{4})/g;
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const BOOLEAN_VALUES = new Map([
@@ -32,7 +32,7 @@ export function encodeCell(value: unknown, type: CellType): string {
 
 /** Does not validate: a malformed cell gives a value that the record's schema rejects. */
 export function decodeCell(rawCell: string, type: CellType, readDate: (cell: string) => string): unknown {
-  const cell = type === 'text' || type === 'optionalText' ? rawCell : rawCell.trim();
+  const cell = rawCell.trim();
   if (cell === '' && type !== 'text') return null;
   switch (type) {
     case 'text':
