@@ -2,8 +2,8 @@
 
 import deburr from 'lodash/deburr';
 import memoize from 'lodash/memoize';
+import { normaliseName } from './names';
 import type { Run } from './run';
-import { normaliseName } from './text';
 
 const MAX_SUGGESTION_COUNT = 6;
 

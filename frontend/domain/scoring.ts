@@ -44,3 +44,16 @@ export function roundRunTime(timeS: number, sct: number | null): number {
   if (sct === null || timeS <= sct) return roundedTimeS;
   return Math.max(roundedTimeS, (toHundredths(roundToHundredths(sct)) + 1) / 100);
 }
+
+interface Times {
+  timeS: number | null;
+  sct: number | null;
+}
+
+/** A typed or imported time and SCT as they are stored. */
+export function roundTimes({ timeS, sct }: Times): Times {
+  return {
+    timeS: timeS === null ? null : roundRunTime(timeS, sct),
+    sct: sct === null ? null : roundToHundredths(sct),
+  };
+}

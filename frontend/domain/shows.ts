@@ -3,8 +3,8 @@
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import { addCalendarDays, type CalendarDate } from './calendarDate';
+import { normaliseName } from './names';
 import { compareRuns, sliceByDate, type Run, type ShowKind } from './run';
-import { normaliseName } from './text';
 
 // Covers a week-long festival, and separates a club's shows on consecutive Saturdays.
 const MAX_SHOW_SPAN_DAYS = 6;
@@ -18,8 +18,6 @@ export interface ShowDay {
   runs: [Run, ...Run[]];
 }
 
-const getShowKey = memoize((showName: string | null): string => normaliseName(showName ?? ''));
-
 const getShowSpan = memoize((date: CalendarDate): [CalendarDate, CalendarDate] => [
   addCalendarDays(date, -MAX_SHOW_SPAN_DAYS),
   addCalendarDays(date, MAX_SHOW_SPAN_DAYS),
@@ -31,7 +29,7 @@ export function findRunsAtShow(runsByDog: readonly (readonly Run[])[], show: Sho
   const [firstDate, lastDate] = showKey === '' ? [show.date, show.date] : getShowSpan(show.date);
   return runsByDog
     .flatMap((runs) => sliceByDate(runs, firstDate, lastDate))
-    .filter((run) => run.kind === 'show' && getShowKey(run.showName) === showKey)
+    .filter((run) => run.kind === 'show' && normaliseName(run.showName ?? '') === showKey)
     .sort(compareRuns);
 }
 
@@ -43,7 +41,7 @@ export function findShowKind(showRuns: readonly Run[], date: CalendarDate): Show
 
 /** Groups runs that are sorted newest first, keeping that order. */
 export function groupShowDays(runs: readonly Run[]): ShowDay[] {
-  const groups = groupBy(runs, (run) => `${run.date} ${getShowKey(run.showName)}`);
+  const groups = groupBy(runs, (run) => `${run.date} ${normaliseName(run.showName ?? '')}`);
   return (Object.values(groups) as ShowDay['runs'][]).map((dayRuns) => ({
     date: dayRuns[0].date,
     showName: dayRuns[0].showName,

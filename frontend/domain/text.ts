@@ -1,14 +1,5 @@
 // String helpers shared by the forms, the CSV code and the screens.
 
-/** A comparison key that ignores case, spacing and Unicode composition. */
-export function normaliseName(name: string): string {
-  return cleanName(name).toLowerCase();
-}
-
-export function cleanName(name: string): string {
-  return name.normalize().replace(/\s+/g, ' ').trim();
-}
-
 export function toUnicodeEscape(codeUnit: string): string {
   return `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 }

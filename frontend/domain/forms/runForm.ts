@@ -22,7 +22,7 @@ import {
   type Run,
   type RunKind,
 } from '../run';
-import { roundRunTime, roundToHundredths } from '../scoring';
+import { roundTimes } from '../scoring';
 import type { MarkType } from '../stopwatch';
 import { notesInput, optionalNameInput, pastDateInput, requireChoice } from './inputs';
 
@@ -133,11 +133,5 @@ export function listEvents(run: Run, type: MarkType): FaultEvent[] {
 }
 
 function normaliseScoreFields<Fields extends z.output<typeof scoreFields>>(fields: Fields): Fields {
-  const { timeS, sct, kind, nfc } = fields;
-  return {
-    ...fields,
-    timeS: timeS === null ? null : roundRunTime(timeS, sct),
-    sct: sct === null ? null : roundToHundredths(sct),
-    nfc: nfc && kind === 'show',
-  };
+  return { ...fields, ...roundTimes(fields), nfc: fields.nfc && fields.kind === 'show' };
 }

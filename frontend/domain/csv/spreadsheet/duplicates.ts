@@ -1,13 +1,10 @@
 // Finds the rows of a spreadsheet that the log already has.
 
 import groupBy from 'lodash/groupBy';
-import memoize from 'lodash/memoize';
 import { FAULTS_PER_PENALTY } from '../../limits';
+import { normaliseName } from '../../names';
 import type { Run } from '../../run';
-import { normaliseName } from '../../text';
 import type { ImportedRow } from './rowReader';
-
-const getClassKey = memoize(normaliseName);
 
 /** Each logged run cancels one row, so two identical eliminations in a file are both imported, once. */
 export function rejectDuplicates(rows: ImportedRow[], loggedRuns: readonly Run[]): ImportedRow[] {
@@ -29,7 +26,7 @@ export function rejectDuplicates(rows: ImportedRow[], loggedRuns: readonly Run[]
 /** Every field in the results export, so that importing an export of this log adds nothing. */
 function getExportKey(run: Run): string {
   const { courseType, sct, refusals, placing, className } = run;
-  return [getResultKey(run), courseType, sct, refusals, placing, getClassKey(className ?? '')].join('|');
+  return [getResultKey(run), courseType, sct, refusals, placing, normaliseName(className ?? '')].join('|');
 }
 
 /** Matches a run that was logged with fewer details. A run with no time has a key of its own. */

@@ -3,7 +3,8 @@
 import memoize from 'lodash/memoize';
 import { createBlankDog, type Dog } from '../../dog';
 import type { Logbook, RecordContext } from '../../logbook';
-import { formatCount, normaliseName } from '../../text';
+import { normaliseName } from '../../names';
+import { formatCount } from '../../text';
 import type { ProgressCallback } from '../batches';
 import { ImportError, quoteCell, readEachRow, type ImportPlan } from '../importPlan';
 import type { CsvTable } from '../readImportFile';
@@ -13,8 +14,6 @@ import { createRowReader, type ImportedRow, type ImportOptions } from './rowRead
 
 // More than this means a whole show's results, or a column that is wrongly matched to Dog.
 const MAX_NEW_DOG_COUNT = 50;
-
-const getNameKey = memoize(normaliseName);
 
 export function getDefaultImportOptions(table: CsvTable, dogs: readonly Dog[]): ImportOptions {
   return {
@@ -103,7 +102,8 @@ function checkOptions({ columns, fallbackDate, fallbackDogName }: ImportOptions)
 }
 
 function findDogByName(dogs: readonly Dog[], name: string): Dog | undefined {
-  const isMatch = (candidate: string | null): boolean => getNameKey(candidate ?? '') === getNameKey(name);
+  const isMatch = (candidate: string | null): boolean =>
+    normaliseName(candidate ?? '') === normaliseName(name);
   const nameMatches = dogs.filter((dog) => isMatch(dog.name));
   const matches = nameMatches.length > 0 ? nameMatches : dogs.filter((dog) => isMatch(dog.callName));
   if (matches.length > 1) {

@@ -2,7 +2,7 @@
 
 import { FAULTS_PER_PENALTY, MAX_COURSE_FAULTS, MAX_REFUSALS, MAX_SCT_S } from '../../limits';
 import type { Run } from '../../run';
-import { roundRunTime, roundToHundredths, scoreRun } from '../../scoring';
+import { roundTimes, roundToHundredths, scoreRun } from '../../scoring';
 import { formatFaults } from '../../text';
 import { ImportError } from '../importPlan';
 import { isSameFigure, type StatedScore } from './scoreCells';
@@ -18,10 +18,10 @@ export function reconcileScore(stated: StatedScore): ScoreFields {
     throw new ImportError('It has no time, faults or result.');
   }
 
-  const sct = stated.sct ?? deriveSct(stated);
+  const { timeS, sct } = roundTimes({ timeS: stated.timeS, sct: stated.sct ?? deriveSct(stated) });
   const fields: ScoreFields = {
-    timeS: stated.timeS === null ? null : roundRunTime(stated.timeS, sct),
-    sct: sct === null ? null : roundToHundredths(sct),
+    timeS,
+    sct,
     courseFaults: stated.courseFaults ?? 0,
     refusals: stated.refusals ?? 0,
     eliminated: outcomes.has('eliminated'),
