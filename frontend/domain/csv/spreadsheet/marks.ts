@@ -35,6 +35,9 @@ export function readMarks(cell: string): Marks {
       `${quoteCell(cell)} is ambiguous. Write 5R for a refusal, or “5, R” for a fault too.`,
     );
   }
+  if (/\d,\d+T/i.test(cell)) {
+    throw new ImportError(`${quoteCell(cell)} is ambiguous. Write time faults like T5.5.`);
+  }
   const marks: Marks = { outcome: null, penalties: null, timeFaults: null };
   for (const token of cell.toUpperCase().match(TOKEN_PATTERN) ?? [cell]) {
     const outcome = findOutcome(token);

@@ -94,6 +94,7 @@ test.each([
   [{ Faults: 'ABS' }, 'did not run'],
   [{ Faults: '10R' }, 'unclear'],
   [{ Faults: '5 R' }, 'ambiguous'],
+  [{ Faults: '5,5TF', Time: '45.5' }, 'ambiguous'],
   [{ Faults: '7.25' }, 'needs a run time and an SCT'],
   [{ Faults: '5', Time: '42.5', SCT: '40' }, 'does not add up'],
   [{ Faults: '0', Time: '40.01', SCT: '40' }, 'does not add up'],
