@@ -4,6 +4,7 @@ import difference from 'lodash/difference';
 import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
 import { z } from 'zod';
 import { createPlaceholderDog, dogSchema } from '../../domain/dog';
 import { DRAFTS_GROUP, EMPTY_LOG, groupRuns, sortDogs, type LogState } from '../logState';
@@ -64,7 +65,11 @@ export function createLogStorage(storage: PageStorage): LogStorage {
     const [deletedDrafts, drafts] = partition(storedGroups[DRAFTS_GROUP], (draft) =>
       deletedDogIds.includes(draft.dogId ?? ''),
     );
-    const unreadableDogIds = difference(Object.keys(runGroups), [DRAFTS_GROUP], toIds(dogs));
+    const referencedDogIds = union(
+      Object.keys(runGroups),
+      drafts.flatMap((draft) => draft.dogId ?? []),
+    );
+    const unreadableDogIds = difference(referencedDogIds, [DRAFTS_GROUP], toIds(dogs));
     const [settings = DEFAULT_SETTINGS] = await tables.settings.load(keys);
     const [timer = IDLE_TIMER] = await tables.timer.load(keys);
     const log = {

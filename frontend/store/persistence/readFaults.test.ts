@@ -86,6 +86,12 @@ describe('an unreadable dog record', () => {
     expect(log.runs).toHaveLength(400);
   });
 
+  test('leaves its drafts under a placeholder', async () => {
+    const disk = await toStorageEntries({ dogs: [dog], runs: [buildRun(dog, { status: 'draft' })] });
+    disk.set(findPageKey(disk, 'dog'), 'corrupt');
+    expect((await readLog(disk)).dogs).toMatchObject([{ id: dog.id, name: 'Unnamed dog' }]);
+  });
+
   test('is reported again if it recurs after a clean launch', async () => {
     const { disk, repairDisk } = await createDiskWithCorruptDog();
     await (await launchStore(disk)).commitAction(readFailuresAcknowledged({ recordCount: 1, pageCount: 0 }));
