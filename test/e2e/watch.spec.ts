@@ -99,6 +99,19 @@ test('the waiting count survives a kill and clears on reconnecting', async ({ ph
   await expect(watch.status).toBeHidden();
 });
 
+test('a double tap on Start marks no fault', async ({ page, watch }) => {
+  await watch.tap('Fern');
+  await watch.getButton('Start').hover({ position: { x: 60, y: 40 } });
+  // A paused clock keeps both taps inside the window on a slow machine.
+  await page.clock.pauseAt(START_MS + 1000);
+  for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(150);
+  }
+  await expect(watch.getButton(/^Fault/)).toHaveText('Fault0');
+});
+
 test('Undo removes the last mark', async ({ page, watch }) => {
   await watch.startRun();
   await watch.tap('Fault 0');

@@ -4,6 +4,7 @@ import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { WatchFace } from './components/WatchFace';
 import { getStatusText } from './domain/displayText';
 import { selectScreen } from './domain/screen';
+import { useIsInputEnabled } from './hooks/useIsInputEnabled';
 import { DoneScreen } from './screens/DoneScreen';
 import { PickDogScreen } from './screens/PickDogScreen';
 import { ReadyScreen } from './screens/ReadyScreen';
@@ -16,13 +17,14 @@ export function App({ services }: { services: WearServices }): ReactElement {
   const [{ subscribe, getState, dispatch }] = useState(() => createWatchStore(services));
   const { session, dogs, outboxCount, hasWriteFailed } = useSyncExternalStore(subscribe, getState);
   const screen = selectScreen(session, dogs);
+  const isInputEnabled = useIsInputEnabled(screen.name);
   const screenProps: ScreenProps = {
     statusText: getStatusText(session.run, outboxCount, hasWriteFailed),
     dispatch,
   };
 
   return (
-    <WatchFace>
+    <WatchFace isInputEnabled={isInputEnabled}>
       {screen.name === 'pickDog' && <PickDogScreen dogs={dogs} {...screenProps} />}
       {screen.name === 'ready' && (
         <ReadyScreen

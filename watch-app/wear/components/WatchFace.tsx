@@ -6,10 +6,18 @@ import { BASE_DIAMETER, colors, GAP } from '../theme/tokens';
 
 export const ScaleContext = createContext(1);
 
-export function WatchFace({ children }: { children: ReactNode }): ReactElement {
+interface WatchFaceProps {
+  isInputEnabled: boolean;
+  children: ReactNode;
+}
+
+export function WatchFace({ isInputEnabled, children }: WatchFaceProps): ReactElement {
   const [diameter, setDiameter] = useState(BASE_DIAMETER);
   return (
-    <View style={styles.face} onLayout={(event) => setDiameter(event.nativeEvent.layout.width)}>
+    <View
+      style={[styles.face, !isInputEnabled && styles.inert]}
+      onLayout={(event) => setDiameter(event.nativeEvent.layout.width)}
+    >
       <ScaleContext value={Math.max(1, diameter / BASE_DIAMETER)}>{children}</ScaleContext>
     </View>
   );
@@ -17,4 +25,5 @@ export function WatchFace({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   face: { flex: 1, gap: GAP, backgroundColor: colors.background },
+  inert: { pointerEvents: 'none' },
 });
