@@ -1,6 +1,8 @@
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
+import { SvgXml } from 'react-native-svg';
 import styled from 'styled-components/native';
+import wordmark from '../assets/wordmark.json';
 import { AddDogButton } from '../components/dogs/AddDogButton';
 import { DogCard } from '../components/dogs/DogCard';
 import { UnsavedTimerCard } from '../components/timer/UnsavedTimerCard';
@@ -28,7 +30,9 @@ export function DogsScreen({ navigation }: TabScreenProps<'Dogs'>): ReactNode {
       <ScrollBody>
         <Header>
           <Fill accessible role="heading" aria-label="Ringbook">
-            <Wordmark source={require('../assets/wordmark.png')} resizeMode="contain" />
+            <WordmarkBox>
+              <SvgXml xml={wordmark.xml} width="100%" height="100%" />
+            </WordmarkBox>
           </Fill>
           {draftCount > 0 && (
             <DraftsPill
@@ -78,7 +82,7 @@ const Header = styled(Row)`
   padding: ${spacing.xs}px 0;
 `;
 
-const Wordmark = styled.Image`
+const WordmarkBox = styled.View`
   width: 176px;
   max-width: 100%;
   height: 40px;
